@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { crudRoutes } from './crud';
+import { idField, pageQuery, requiredLine } from './fields';
+import { HOLDER_KINDS, moveDocumentsRoute } from './holders';
+import { idValue } from './replies';
+
+const nameField = requiredLine('Enter a name', 100);
+const requiredForField = z.enum(HOLDER_KINDS).nullable();
+
+const categoryReply = z.object({ id: idValue, orgId: idValue, name: z.string() });
+export type Category = z.infer<typeof categoryReply>;
+export const categoryFields = z.object({ name: nameField });
+
+const typeReply = z.object({
+  id: idValue,
+  categoryId: idValue,
+  name: z.string(),
+  requiredFor: requiredForField,
+});
+export type DocType = z.infer<typeof typeReply>;
+export const typeFields = z.object({
+  categoryId: idField,
+  name: nameField,
+  requiredFor: requiredForField.optional(),
+});
+
+export const categoryRoutes = {
+  ...crudRoutes({
+    path: '/categories',
+    noun: 'category',
+    readers: 'user',
+    writers: ['admin'],
+    record: categoryReply,
+    listQuery: pageQuery,
+    create: categoryFields,
+    update: categoryFields.partial(),
+  }),
+  moveDocuments: moveDocumentsRoute('/categories', 'category'),
+};
+
+export const typeRoutes = {
+  ...crudRoutes({
+    path: '/types',
+    noun: 'document type',
+    readers: 'user',
+    writers: ['admin'],
+    record: typeReply,
+    listQuery: pageQuery.extend({ categoryId: idField.optional() }),
+    create: typeFields,
+    update: typeFields.omit({ categoryId: true }).partial(),
+  }),
+  moveDocuments: moveDocumentsRoute('/types', 'type'),
+};

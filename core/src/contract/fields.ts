@@ -1,0 +1,92 @@
+import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { z } from 'zod';
+import { isCalendarDate } from '../calendar';
+
+export const NAME_LENGTH = 200;
+export const NOTES_LENGTH = 10_000;
+
+// Control characters arrive with pasted text, and PostgreSQL cannot store NUL or half a surrogate pair.
+const CONTROLS = /[\p{Cc}\p{Cs}]+/gu;
+const CONTROLS_BUT_LAYOUT = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
+
+const tooLong = (length: number) => `Use at most ${length.toLocaleString('en')} characters`;
+
+export const oneLine = (maxLength = NAME_LENGTH, error = 'Enter text') =>
+  z
+    .string({ error })
+    .overwrite((text) => text.replace(CONTROLS, ' ').trim())
+    .max(maxLength, tooLong(maxLength));
+
+export const requiredLine = (whenEmpty: string, maxLength = NAME_LENGTH) =>
+  oneLine(maxLength, whenEmpty).min(1, whenEmpty);
+
+export const manyLines = (maxLength = NOTES_LENGTH) =>
+  z
+    .string({ error: 'Enter text' })
+    .overwrite((text) => text.replace(CONTROLS_BUT_LAYOUT, '').trim())
+    .max(maxLength, tooLong(maxLength));
+
+/** A text field that may be left empty. A blank one is `null`. */
+export const orBlank = <Field extends z.ZodType<unknown, string>>(field: Field) =>
+  z
+    .string({ error: 'Enter text' })
+    .nullable()
+    .transform((text) => text?.trim() || null)
+    .pipe(field.nullable());
+
+export const idField = z.guid('Choose one from the list').toLowerCase();
+
+export const dateField = (whenEmpty = 'Enter a date') =>
+  z
+    .string({ error: whenEmpty })
+    .min(1, { error: whenEmpty, abort: true })
+    .refine(isCalendarDate, { error: 'Enter a real date, such as 2027-03-01', abort: true })
+    .meta({ format: 'date' });
+
+export const instantField = z.iso
+  .datetime({ offset: true, error: 'Enter a date and time' })
+  .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()));
+
+const EMAIL_MESSAGE = 'Enter a valid email address';
+
+export const emailField = z
+  .string({ error: EMAIL_MESSAGE })
+  .overwrite((text) =>
+    text
+      .replace(/\p{Cf}/gu, '')
+      .trim()
+      .toLowerCase(),
+  )
+  .max(254, EMAIL_MESSAGE)
+  .regex(/^[^\s@<>()[\],;:"\\\p{C}]+@([\p{L}\p{N}-]+\.)+\p{L}[\p{L}\p{N}-]+$/u, EMAIL_MESSAGE)
+  .meta({ format: 'email' });
+
+function toE164(typed: string): string {
+  const bare = typed.replace(/[\s().\p{Pd}\p{Cf}]/gu, '');
+  // The library also drops a trunk prefix, as in +44 (0)20.
+  return parsePhoneNumberFromString(bare, { extract: false })?.number ?? bare;
+}
+
+export const phoneField = z
+  .string({ error: 'Enter a phone number' })
+  .max(40, { error: tooLong(40), abort: true })
+  .overwrite(toE164)
+  .startsWith('+', { error: 'Start with the country code, such as +44', abort: true })
+  .regex(/^\+[1-9]\d{6,14}$/, 'Enter a valid phone number, such as +44 7700 900123');
+
+export const flagField = z.stringbool({ error: 'Use true or false' });
+
+export const DEFAULT_PAGE_SIZE = 50;
+export const MAX_PAGE_SIZE = 200;
+const LIMIT_MESSAGE = `Use a limit from 1 to ${MAX_PAGE_SIZE}`;
+
+export const pageQuery = z.object({
+  cursor: z.string().max(2000).optional(),
+  limit: z.coerce
+    .number(LIMIT_MESSAGE)
+    .int(LIMIT_MESSAGE)
+    .min(1, LIMIT_MESSAGE)
+    .max(MAX_PAGE_SIZE, LIMIT_MESSAGE)
+    .default(DEFAULT_PAGE_SIZE),
+});
+export type PageQuery = z.output<typeof pageQuery>;
