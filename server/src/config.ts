@@ -1,0 +1,93 @@
+import { resolve } from 'node:path';
+import { z } from 'zod';
+import { OperatorError } from './refusal';
+
+const urlWith = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `must be a URL such as ${example}` }).optional();
+const PORT_MESSAGE = 'must be a number from 0 to 65535';
+
+const settings = z.object({
+  FLEET_HOST: z.string().default('127.0.0.1'),
+  FLEET_PORT: z.coerce
+    .number(PORT_MESSAGE)
+    .int(PORT_MESSAGE)
+    .min(0, PORT_MESSAGE)
+    .max(65535, PORT_MESSAGE)
+    .default(4000),
+  FLEET_PUBLIC_URL: urlWith(/^https?$/, 'https://fleet.example.com'),
+  FLEET_DATA_DIR: z.string().default('./data'),
+  FLEET_DATABASE_URL: urlWith(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
+  FLEET_S3_URL: urlWith(/^https?$/, 'https://s3.example.com/bucket'),
+  FLEET_S3_REGION: z.string().default('us-east-1'),
+  FLEET_S3_KEY: z.string().optional(),
+  FLEET_S3_SECRET: z.string().optional(),
+  FLEET_SMTP_URL: urlWith(/^smtps?$/, 'smtp://user:password@host:587'),
+  FLEET_MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
+  FLEET_CHAT_WEBHOOK_URL: urlWith(/^https?$/, 'https://chat-gateway.example.com/hook'),
+  FLEET_CHAT_WEBHOOK_SECRET: z.string().optional(),
+  FLEET_SIGNUP: z.enum(['link', 'open'], 'must be link or open').default('link'),
+  FLEET_TRUST_PROXY: z.string().optional(),
+  FLEET_LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
+    .default('info'),
+});
+
+export interface Config {
+  host: string;
+  port: number;
+  /** With no trailing slash. Every link starts with it. */
+  publicUrl: string;
+  dataDir: string;
+  databaseUrl?: string;
+  s3?: { url: string; region: string; key: string; secret: string };
+  mail?: { url: string; from: string };
+  chat?: { url: string; secret: string };
+  signUp: 'link' | 'open';
+  /** The addresses whose forwarding headers are believed. */
+  trustedProxies?: string;
+  logLevel: string;
+}
+
+export function readConfig(environment: NodeJS.ProcessEnv = process.env): Config {
+  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  const parsed = settings.safeParse(Object.fromEntries(given));
+  if (!parsed.success) {
+    const [issue] = parsed.error.issues;
+    throw new OperatorError(`${String(issue?.path[0])} ${issue?.message}`);
+  }
+  const env = parsed.data;
+  const neededBy = (setting: keyof typeof env, name: keyof typeof env) => {
+    if (env[name] === undefined) throw new OperatorError(`${name} must be set when ${setting} is`);
+    return String(env[name]);
+  };
+  for (const gateway of ['FLEET_SMTP_URL', 'FLEET_CHAT_WEBHOOK_URL'] as const) {
+    if (env[gateway]) neededBy(gateway, 'FLEET_PUBLIC_URL');
+  }
+  return {
+    host: env.FLEET_HOST,
+    port: env.FLEET_PORT,
+    publicUrl: (env.FLEET_PUBLIC_URL ?? `http://localhost:${env.FLEET_PORT}`).replace(/\/+$/, ''),
+    dataDir: resolve(env.FLEET_DATA_DIR),
+    databaseUrl: env.FLEET_DATABASE_URL,
+    s3: env.FLEET_S3_URL
+      ? {
+          url: env.FLEET_S3_URL,
+          region: env.FLEET_S3_REGION,
+          key: neededBy('FLEET_S3_URL', 'FLEET_S3_KEY'),
+          secret: neededBy('FLEET_S3_URL', 'FLEET_S3_SECRET'),
+        }
+      : undefined,
+    mail: env.FLEET_SMTP_URL
+      ? { url: env.FLEET_SMTP_URL, from: neededBy('FLEET_SMTP_URL', 'FLEET_MAIL_FROM') }
+      : undefined,
+    chat: env.FLEET_CHAT_WEBHOOK_URL
+      ? {
+          url: env.FLEET_CHAT_WEBHOOK_URL,
+          secret: neededBy('FLEET_CHAT_WEBHOOK_URL', 'FLEET_CHAT_WEBHOOK_SECRET'),
+        }
+      : undefined,
+    signUp: env.FLEET_SIGNUP,
+    trustedProxies: env.FLEET_TRUST_PROXY,
+    logLevel: env.FLEET_LOG_LEVEL,
+  };
+}

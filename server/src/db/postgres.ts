@@ -1,0 +1,17 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import type { Db, Tables } from './schema';
+
+export function openPostgres(url: string, log: Logger): Db {
+  // Counts and sums arrive as numbers, as they do from SQLite. None is past 2^53.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  // Unheard, a lost connection would end the process. The query that was using it fails by itself.
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('error', (error) => log.warn({ reason: error.message }, 'lost an idle database connection'));
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}

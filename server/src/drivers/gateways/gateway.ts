@@ -1,0 +1,17 @@
+export interface OutgoingMessage {
+  /** The same on every try, so that a receiver can tell a repeat. */
+  id: string;
+  target: string;
+  subject: string;
+  text: string;
+  html?: string | null;
+}
+
+export interface Gateway {
+  /** Resolves once the message is accepted, and rejects with the real reason otherwise. */
+  send(message: OutgoingMessage): Promise<void>;
+  close?(): void;
+}
+
+/** A channel that is not set up is `null`. Only the stand-in has `push`: real apps poll for theirs. */
+export type Gateways = Record<'email' | 'chat' | 'push', Gateway | null>;

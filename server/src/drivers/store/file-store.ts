@@ -1,0 +1,29 @@
+import type { Readable } from 'node:stream';
+
+/** Both ends are included. */
+export interface ByteRange {
+  start: number;
+  end: number;
+}
+
+export interface StoredObject {
+  key: string;
+  storedAt: Date;
+}
+
+/** Where bytes are kept. Keys are the server's own, with `/` between parts, and never hold a user's text. */
+export interface FileStore {
+  /** A local folder in which to write a file before `adopt`. */
+  stagingDir: string;
+  /** Moves a staged file into the store. Once this resolves, the bytes survive a crash. */
+  adopt(key: string, stagedPath: string): Promise<void>;
+  /** Stores bytes that can be made again, such as a preview: whole or not at all, but not synced. */
+  cache(key: string, bytes: Uint8Array): Promise<void>;
+  /** `null` when there is no such object. */
+  read(key: string, range?: ByteRange): Promise<Readable | null>;
+  /** Removing what is not there is no error. */
+  remove(key: string): Promise<void>;
+  /** Every object under a folder, which is a key's prefix ending in `/`. */
+  list(folder: string): AsyncIterable<StoredObject>;
+  close?(): Promise<void>;
+}
