@@ -1,0 +1,37 @@
+import type { HolderKind } from '@fleet/core/contract/holders';
+import type { Db } from '../../db/schema';
+
+export const findHolder = (db: Db, orgId: string, kind: HolderKind, id: string) =>
+  db
+    .selectFrom('holders')
+    .select(['id', 'orgId', 'name'])
+    .where('orgId', '=', orgId)
+    .where('kind', '=', kind)
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+/** A row for each file, and one for each document that has none. Current ones first, by expiry date. */
+export const papersOf = (db: Db, holder: { id: string; orgId: string }, withHistory: boolean) =>
+  db
+    .selectFrom('links')
+    .innerJoin('documents', (join) =>
+      join.onRef('documents.orgId', '=', 'links.orgId').onRef('documents.id', '=', 'links.documentId'),
+    )
+    .leftJoin('categories', 'categories.id', 'documents.categoryId')
+    .leftJoin('types', 'types.id', 'documents.typeId')
+    .leftJoin('files', (join) =>
+      join.onRef('files.orgId', '=', 'documents.orgId').onRef('files.documentId', '=', 'documents.id'),
+    )
+    .select(['documents.title', 'documents.number', 'documents.issueDate', 'documents.expiryDate'])
+    .select(['documents.isCurrent', 'categories.name as categoryName', 'types.name as typeName'])
+    .select(['files.storageKey', 'files.fileName', 'files.kind'])
+    .where('links.holderId', '=', holder.id)
+    .where('links.orgId', '=', holder.orgId)
+    .$if(!withHistory, (query) => query.where('documents.isCurrent', '=', 1))
+    .orderBy('documents.isCurrent', 'desc')
+    .orderBy('documents.expiryDate')
+    .orderBy('documents.id')
+    .orderBy('files.id')
+    .execute();
+
+export type Paper = Awaited<ReturnType<typeof papersOf>>[number];
