@@ -15,7 +15,10 @@ function clip(text: string): string {
 
 /** A user's text as part of a name that Windows, macOS and Linux all accept, and none hides. */
 export function namePart(text: string, fallback: string): string {
-  const visible = text.normalize('NFC').replace(FORBIDDEN, ' ').replace(/^[. ]+/, '');
+  const visible = text
+    .normalize('NFC')
+    .replace(FORBIDDEN, ' ')
+    .replace(/^[. ]+/, '');
   const part = clip(visible).replace(/[. ]+$/, '') || fallback;
   return WINDOWS_DEVICE.test(part) ? `_${part}` : part;
 }
