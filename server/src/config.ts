@@ -48,7 +48,8 @@ export interface Config {
   logLevel: string;
 }
 
-export function readConfig(environment: NodeJS.ProcessEnv = process.env): Config {
+/** `chosenPort` stands in for a `FLEET_PORT` of 0, once the system has picked one. */
+export function readConfig(environment: NodeJS.ProcessEnv = process.env, chosenPort?: number): Config {
   const given = Object.entries(environment).filter(([, value]) => value?.trim());
   const parsed = settings.safeParse(Object.fromEntries(given));
   if (!parsed.success) {
@@ -63,10 +64,11 @@ export function readConfig(environment: NodeJS.ProcessEnv = process.env): Config
   for (const gateway of ['FLEET_SMTP_URL', 'FLEET_CHAT_WEBHOOK_URL'] as const) {
     if (env[gateway]) neededBy(gateway, 'FLEET_PUBLIC_URL');
   }
+  const port = chosenPort ?? env.FLEET_PORT;
   return {
     host: env.FLEET_HOST,
-    port: env.FLEET_PORT,
-    publicUrl: (env.FLEET_PUBLIC_URL ?? `http://localhost:${env.FLEET_PORT}`).replace(/\/+$/, ''),
+    port,
+    publicUrl: (env.FLEET_PUBLIC_URL ?? `http://localhost:${port}`).replace(/\/+$/, ''),
     dataDir: resolve(env.FLEET_DATA_DIR),
     databaseUrl: env.FLEET_DATABASE_URL,
     s3: env.FLEET_S3_URL
