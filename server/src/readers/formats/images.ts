@@ -1,0 +1,41 @@
+import sharp, { type Sharp } from 'sharp';
+import { MAX_PIXELS, OCR_SIDE, THUMBNAIL_SIDE } from '../limits';
+
+// No image is opened twice, and SVG can refer to other files.
+sharp.cache(false);
+sharp.block({ operation: ['VipsForeignLoadSvg'] });
+
+export interface Pixels {
+  data: Uint8Array;
+  width: number;
+  height: number;
+  channels: 1 | 2 | 3 | 4;
+}
+
+/** Cameras and scanners write small faults that every viewer forgives, so this does too. */
+export const openImage = (file: Buffer): Sharp =>
+  sharp(file, { failOn: 'none', limitInputPixels: MAX_PIXELS, autoOrient: true });
+
+export const fromPixels = ({ data, ...raw }: Pixels): Sharp => sharp(data, { raw });
+
+const within = (image: Sharp, side: number) =>
+  image.resize(side, side, { fit: 'inside', withoutEnlargement: true }).flatten({ background: 'white' });
+
+export async function toPixels(image: Sharp, side: number): Promise<Pixels> {
+  const { data, info } = await within(image, side).raw().toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height, channels: info.channels };
+}
+
+export const toJpeg = (image: Sharp, side: number): Promise<Buffer> =>
+  within(image, side).jpeg({ quality: 82 }).toBuffer();
+
+export const toScan = (image: Sharp): Promise<Buffer> =>
+  within(image, OCR_SIDE).greyscale().png({ compressionLevel: 1 }).toBuffer();
+
+export async function frontImages(page: Pixels): Promise<{ thumbnail: Buffer; firstPage: Buffer }> {
+  const [thumbnail, firstPage] = await Promise.all([
+    toJpeg(fromPixels(page), THUMBNAIL_SIDE),
+    toJpeg(fromPixels(page), Math.max(page.width, page.height)),
+  ]);
+  return { thumbnail, firstPage };
+}

@@ -1,0 +1,32 @@
+import type { Sharp } from 'sharp';
+import { PICTURE_SIDE } from '../limits';
+import type { PageSize } from '../reading';
+import type { Format } from './format';
+import { frontImages, openImage, toJpeg, toPixels, toScan } from './images';
+
+/** Smaller than this, a picture holds no legible words. */
+const MIN_OCR_SIDE = 200;
+
+export interface Decoded {
+  image: Sharp;
+  size: PageSize;
+}
+
+export const pictureFormat = (decode: (file: Buffer) => Promise<Decoded>): Format => ({
+  async read(file) {
+    const { image, size } = await decode(file);
+    const images = await frontImages(await toPixels(image, PICTURE_SIDE));
+    const wantsOcr = Math.max(size.width, size.height) >= MIN_OCR_SIDE;
+    return { content: { form: 'pages', pages: [size], ...images }, text: '', wantsOcr };
+  },
+  drawPage: async (file, page) => (page === 1 ? toJpeg((await decode(file)).image, PICTURE_SIDE) : null),
+  layOut: async () => ({ text: '', wantsOcr: true }),
+  async *scans(file) {
+    yield toScan((await decode(file)).image);
+  },
+});
+
+export const format = pictureFormat(async (file) => {
+  const image = openImage(file);
+  return { image, size: (await image.metadata()).autoOrient };
+});

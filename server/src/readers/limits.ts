@@ -1,0 +1,27 @@
+const MB = 1024 * 1024;
+
+/** A file past one of these is stored, but has no preview. */
+export const MAX_PIXELS = 250_000_000;
+export const MAX_PDF_PAGES = 2000;
+export const MAX_UNPACKED_BYTES = 300 * MB;
+export const MAX_READER_BYTES = 1536 * MB;
+export const READ_DEADLINE_MS = 30_000;
+export const OCR_DEADLINE_MS = 240_000;
+
+/** Past one of these, a preview is cut short. */
+export const MAX_TEXT_CHARS = 500_000;
+export const MAX_SHEETS = 50;
+export const MAX_SHEET_ROWS = 2000;
+export const MAX_SHEET_COLUMNS = 100;
+export const MAX_WORKBOOK_CELLS = 200_000;
+export const MAX_OCR_PAGES = 10;
+
+/** Somebody is waiting for the dates, and they are nearly always at the front. */
+export const MAX_PAGES_FOR_DATES = 20;
+export const MAX_OCR_PAGES_FOR_DATES = 3;
+
+/** Longest sides, in pixels. */
+export const THUMBNAIL_SIDE = 320;
+export const PAGE_SIDE = 2000;
+export const PICTURE_SIDE = 2400;
+export const OCR_SIDE = 2600;
