@@ -10,6 +10,9 @@ export const OCR_DEADLINE_MS = 240_000;
 
 /** Past one of these, a preview is cut short. */
 export const MAX_TEXT_CHARS = 500_000;
+export const MAX_ILLUSTRATION_BYTES = 6 * MB;
+/** A larger HEIC shows its embedded thumbnail: decoding takes about 11 bytes a pixel. */
+export const MAX_HEIC_PIXELS = 65_000_000;
 export const MAX_SHEETS = 50;
 export const MAX_SHEET_ROWS = 2000;
 export const MAX_SHEET_COLUMNS = 100;
@@ -25,3 +28,6 @@ export const THUMBNAIL_SIDE = 320;
 export const PAGE_SIDE = 2000;
 export const PICTURE_SIDE = 2400;
 export const OCR_SIDE = 2600;
+export const ILLUSTRATION_SIDE = 1400;
+/** Smaller than this, a picture holds no legible words. */
+export const MIN_OCR_SIDE = 200;

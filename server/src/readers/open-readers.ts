@@ -1,12 +1,15 @@
 import { MAX_READER_BYTES, OCR_DEADLINE_MS, READ_DEADLINE_MS } from './limits';
 import { openPool, type Pool } from './pool';
 import type { Readers } from './reading';
-import type { Results, Task } from './tasks';
+import type { Reply, Results, Task } from './tasks';
 
 // The build puts the child's bundle beside this module's own.
 const entry = new URL(import.meta.url.endsWith('.ts') ? 'reader.ts' : 'reader.js', import.meta.url);
 
-const run = <Job extends keyof Results>(lane: Pool, task: Task & { job: Job }) => lane.run<Results[Job]>(task);
+async function run<Job extends keyof Results>(lane: Pool, task: Task & { job: Job }) {
+  const outcome = await lane.run<Reply<Results[Job]>>(task);
+  return outcome.done ? outcome.value : ({ state: 'unavailable', reason: outcome.reason } as const);
+}
 
 /** Starts no process until a file needs one. */
 export function openReaders({ deadlineMs = READ_DEADLINE_MS } = {}): Readers {
@@ -19,30 +22,24 @@ export function openReaders({ deadlineMs = READ_DEADLINE_MS } = {}): Readers {
   return {
     warm: (kind) => previews.prime({ job: 'warm', kind } satisfies Task),
 
-    async read(source) {
-      const outcome = await run(previews, { job: 'read', source });
-      if (!outcome.done) return { state: 'unavailable', reason: outcome.reason };
-      return outcome.value === 'locked' ? { state: 'locked' } : { state: 'ready', ...outcome.value };
-    },
+    read: (source) => run(previews, { job: 'read', source }),
 
     async drawPage(source, page) {
-      const outcome = await run(previews, { job: 'drawPage', source, page });
-      return outcome.done ? outcome.value : null;
+      const drawn = await run(previews, { job: 'drawPage', source, page });
+      return drawn.state === 'ready' ? drawn.image : null;
     },
 
     async recognise(source) {
-      const outcome = await run(backgroundOcr, { job: 'recognise', source });
-      return outcome.done ? outcome.value : '';
+      const seen = await run(backgroundOcr, { job: 'recognise', source });
+      return seen.state === 'ready' ? seen.text : '';
     },
 
     async readDates(source, today) {
       const typed = await run(previews, { job: 'datesInText', source, today });
-      if (!typed.done) return { state: 'unavailable', reason: typed.reason };
-      if (typed.value === 'locked') return { state: 'locked' };
-      const { dates, wantsOcr } = typed.value;
-      if (!wantsOcr || dates.expiryDates.length > 0) return { state: 'ready', ...dates };
-      const scanned = await run(awaitedOcr, { job: 'datesInScans', source, today });
-      return scanned.done ? { state: 'ready', ...scanned.value } : { state: 'unavailable', reason: scanned.reason };
+      if (typed.state !== 'ready') return typed;
+      const { wantsOcr, ...found } = typed;
+      if (!wantsOcr || found.expiryDates.length > 0) return found;
+      return run(awaitedOcr, { job: 'datesInScans', source, today });
     },
 
     async close() {

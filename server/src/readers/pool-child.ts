@@ -30,7 +30,8 @@ export function serveTasks<Task>(work: (task: Task) => Promise<unknown> | undefi
   process.on('message', (task: Task) => {
     work(task)?.then(
       (value) => answer({ done: true, value }),
-      (error: unknown) => answer({ done: false, reason: error instanceof Error ? error.message : String(error) }),
+      (error: unknown) =>
+        answer({ done: false, reason: error instanceof Error ? error.message : String(error) }),
     );
   });
   // Ctrl-C and service managers signal the whole group. Dying first would blame the file in hand.

@@ -11,9 +11,11 @@ export type Task =
   | { job: 'datesInScans'; source: Source; today: CalendarDate };
 
 export interface Results {
-  read: Preview | 'locked';
-  drawPage: Uint8Array | null;
-  recognise: string;
-  datesInText: { dates: FoundDates; wantsOcr: boolean } | 'locked';
+  read: Preview;
+  drawPage: { image: Uint8Array | null };
+  recognise: { text: string };
+  datesInText: FoundDates & { wantsOcr: boolean };
   datesInScans: FoundDates;
 }
+
+export type Reply<Result> = ({ state: 'ready' } & Result) | { state: 'locked' };

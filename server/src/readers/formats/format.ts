@@ -5,8 +5,6 @@ export class Locked extends Error {}
 
 /** What the child process can do with one family of files. */
 export interface Format {
-  /** Loads what is slow to load, ahead of the first file. */
-  warm?(): Promise<unknown>;
   read(file: Buffer): Promise<Preview>;
   drawPage?(file: Buffer, page: number): Promise<Uint8Array | null>;
   /** The text arranged for the date finder, where that is not the preview's text. */

@@ -34,7 +34,8 @@ function annotationText({ form }: Page, annotation: number): string {
   };
   if (lib.FPDFAnnot_GetFlags(annotation) & HIDDEN) return '';
   const subtype = lib.FPDFAnnot_GetSubtype(annotation);
-  if (subtype === FREE_TEXT) return readSized((...to) => lib.FPDFAnnot_GetStringValue(annotation, 'Contents', ...to));
+  if (subtype === FREE_TEXT)
+    return readSized((...to) => lib.FPDFAnnot_GetStringValue(annotation, 'Contents', ...to));
   const holdsText =
     subtype === WIDGET &&
     [TEXT_FIELD, COMBO_BOX].includes(lib.FPDFAnnot_GetFormFieldType(form, annotation)) &&
@@ -85,7 +86,8 @@ export const laidOutText = (page: Page): string =>
       const box = readFloats((pointer) => lib.FPDFText_GetLooseCharBox(text, index, pointer));
       const placed = upright({ text: letter, box }, pageTurns);
       const word = words.at(-1);
-      const joins = word && index === previous + 1 && Math.abs(placed.left - word.right) < word.bottom - word.top;
+      const joins =
+        word && index === previous + 1 && Math.abs(placed.left - word.right) < word.bottom - word.top;
       if (joins) Object.assign(word, { text: word.text + letter, right: placed.right });
       else words.push(placed);
       previous = index;
@@ -97,11 +99,15 @@ export const laidOutText = (page: Page): string =>
 export function looksScanned({ handle, size }: Page, text: string): boolean {
   const letters = text.replace(/\s/g, '').length;
   if (letters > 800) return false;
-  const objects = indexes(lib.FPDFPage_CountObjects(handle)).map((index) => lib.FPDFPage_GetObject(handle, index));
+  const objects = indexes(lib.FPDFPage_CountObjects(handle)).map((index) =>
+    lib.FPDFPage_GetObject(handle, index),
+  );
   if (letters === 0) return objects.length > 0;
   let pictured = 0;
   for (const object of objects.filter((each) => [IMAGE, GROUP].includes(lib.FPDFPageObj_GetType(each)))) {
-    const [left, bottom, right, top] = readFloats((at) => lib.FPDFPageObj_GetBounds(object, at, at + 4, at + 8, at + 12));
+    const [left, bottom, right, top] = readFloats((at) =>
+      lib.FPDFPageObj_GetBounds(object, at, at + 4, at + 8, at + 12),
+    );
     pictured += (right - left) * (top - bottom);
   }
   return pictured > size.width * size.height * 0.08;

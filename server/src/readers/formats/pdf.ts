@@ -49,7 +49,10 @@ export const format: Format = {
     const pdf = openPdf(file);
     try {
       for (const index of pdf.sizes.keys()) {
-        const pixels = pdf.withPage(index, (page) => looksScanned(page, plainText(page)) && draw(page, OCR_SIDE));
+        const pixels = pdf.withPage(
+          index,
+          (page) => looksScanned(page, plainText(page)) && draw(page, OCR_SIDE),
+        );
         if (pixels) yield toScan(fromPixels(pixels));
       }
     } finally {

@@ -18,7 +18,7 @@ interface Heap {
 }
 
 const wasmBinary = await readFile(createRequire(import.meta.url).resolve('@embedpdf/pdfium/pdfium.wasm'));
-export const lib: WrappedPdfiumModule = await init({ wasmBinary });
+export const lib: WrappedPdfiumModule = await init({ wasmBinary: new Uint8Array(wasmBinary).buffer });
 lib.PDFiumExt_Init();
 
 // Its views are replaced whenever the memory grows, so they are never kept.

@@ -1,11 +1,8 @@
 import type { Sharp } from 'sharp';
-import { PICTURE_SIDE } from '../limits';
+import { MIN_OCR_SIDE, PICTURE_SIDE } from '../limits';
 import type { PageSize } from '../reading';
 import type { Format } from './format';
 import { frontImages, openImage, toJpeg, toPixels, toScan } from './images';
-
-/** Smaller than this, a picture holds no legible words. */
-const MIN_OCR_SIDE = 200;
 
 export interface Decoded {
   image: Sharp;

@@ -1,0 +1,81 @@
+import CFB from 'cfb';
+import escapeHtml from 'escape-html';
+import iconv from 'iconv-lite';
+import WordExtractor from 'word-extractor';
+import { decodeText, isRtf } from '../kinds/text-kind';
+import { MAX_TEXT_CHARS } from '../limits';
+import type { Preview } from '../reading';
+import { type Format, Locked } from './format';
+import { decodeExport } from './markup';
+import { textOfRtf } from './rtf';
+import { isCompoundFile } from './zip';
+
+// Places and flags in the header that opens a Word file's main stream (MS-DOC, "Fib").
+const VERSION_AT = 0x02;
+const FLAGS_AT = 0x0a;
+const TEXT_START_AT = 0x18;
+const TEXT_END_AT = 0x1c;
+const FAST_SAVED = 0x0004;
+const ENCRYPTED = 0x0100;
+const LAST_WORD_95_VERSION = 105;
+
+/** Word 6 and 95 keep their text in one run, unless a fast save scattered it among deleted text. */
+function textOfWord95(stream: Buffer): string {
+  if (stream.readUInt16LE(FLAGS_AT) & FAST_SAVED) throw new Error('This Word 95 file was fast-saved');
+  const run = stream.subarray(stream.readUInt32LE(TEXT_START_AT), stream.readUInt32LE(TEXT_END_AT));
+  const [cellEnd, fieldStart] = ['\x07', '\x13'];
+  return iconv
+    .decode(run, 'cp1252')
+    .replace(new RegExp(`${fieldStart}\\P{Cc}*`, 'gu'), '')
+    .replaceAll(cellEnd + cellEnd, '\n')
+    .replaceAll(cellEnd, '\t');
+}
+
+async function textOfWord(file: Buffer): Promise<string> {
+  const stream = Buffer.from(CFB.find(CFB.parse(file), '/WordDocument')?.content ?? []);
+  if (stream.readUInt16LE(FLAGS_AT) & ENCRYPTED) throw new Locked();
+  if (stream.readUInt16LE(VERSION_AT) <= LAST_WORD_95_VERSION) return textOfWord95(stream);
+  const document = await new WordExtractor().extract(file);
+  return [
+    document.getHeaders({ includeFooters: false }),
+    document.getBody(),
+    document.getTextboxes(),
+    document.getFootnotes(),
+    document.getEndnotes(),
+    document.getFooters(),
+  ].join('\n');
+}
+
+/** Paragraphs, with each run of lines that hold tabs set as a table. */
+function htmlOfText(text: string): string {
+  const row = (line: string) =>
+    `<tr><td>${line.trimEnd().split('\t').map(escapeHtml).join('</td><td>')}</td></tr>`;
+  const lines = text.split('\n').filter((line) => line.trim());
+  const isRow = (index: number) => lines[index]?.trim().includes('\t');
+  return lines
+    .map((line, index) => {
+      const [above, below] = [isRow(index - 1), isRow(index + 1)];
+      if (!isRow(index) || !(above || below)) return `<p>${escapeHtml(line.trim())}</p>`;
+      return (above ? '' : '<table>') + row(line) + (below ? '' : '</table>');
+    })
+    .join('');
+}
+
+function previewOfText(raw: string): Preview {
+  const text = raw.replace(/\r\n?|[\v\f]/g, '\n').replace(/[^\P{Cc}\t\n]/gu, '');
+  const html = htmlOfText(text.slice(0, MAX_TEXT_CHARS));
+  return {
+    content: { form: 'article', html, cutShort: text.length > MAX_TEXT_CHARS },
+    text,
+    wantsOcr: false,
+  };
+}
+
+export const format: Format = {
+  async read(file) {
+    if (isCompoundFile(file)) return previewOfText(await textOfWord(file));
+    if (isRtf(decodeText(file.subarray(0, 1024)))) return previewOfText(textOfRtf(file));
+    const { sanitise, textOfHtml } = await import('./html');
+    return previewOfText(textOfHtml(sanitise(decodeExport(file))));
+  },
+};

@@ -1,0 +1,76 @@
+import * as XLSX from '@e965/xlsx';
+import * as codePages from '@e965/xlsx/dist/cpexcel.full.mjs';
+import { decodeText, isMarkup } from '../kinds/text-kind';
+import { MAX_SHEET_ROWS, MAX_SHEETS, MAX_WORKBOOK_CELLS } from '../limits';
+import { type Format, Locked } from './format';
+import { decodeExport } from './markup';
+import { type Grid, gridOf, htmlOfGrid, textOfGrid } from './sheet';
+import { openPackage } from './zip';
+
+XLSX.set_cptable(codePages);
+
+const OPTIONS: XLSX.ParsingOptions = {
+  dense: true,
+  cellFormula: false,
+  cellHTML: false,
+  cellNF: true,
+  // Hidden rows and columns are read only with the styles.
+  cellStyles: true,
+  // Excel shows its default date format in each viewer's own order. This one reads the same everywhere.
+  dateNF: 'yyyy-mm-dd',
+  // The values of a text export stay as written, so that 03/04/2027 is not taken for an American date.
+  raw: true,
+  sheetRows: MAX_SHEET_ROWS + 1,
+};
+
+async function openWorkbook(file: Buffer): Promise<XLSX.WorkBook> {
+  const start = file.toString('hex', 0, 4);
+  if (start === '504b0304') await openPackage(file);
+  try {
+    if (/^(504b0304|d0cf11e0|090[024]0[46]00)/.test(start)) return XLSX.read(file, OPTIONS);
+    const separator = isMarkup(decodeText(file.subarray(0, 1024))) ? {} : { FS: '\t' };
+    const text = decodeExport(file);
+    return XLSX.read('FS' in separator ? text : text.trimStart(), {
+      ...OPTIONS,
+      ...separator,
+      type: 'string',
+    });
+  } catch (error) {
+    throw /password|encrypt/i.test(String(error)) ? new Locked() : error;
+  }
+}
+
+async function visibleGrids(file: Buffer): Promise<Grid[]> {
+  const { SheetNames, Sheets, Workbook } = await openWorkbook(file);
+  const visible = SheetNames.flatMap((name, index) => {
+    const sheet = Sheets[name];
+    return sheet && sheet['!type'] !== 'chart' && !Workbook?.Sheets?.[index]?.Hidden ? [{ name, sheet }] : [];
+  });
+  const shown = visible.slice(0, MAX_SHEETS);
+  const date1904 = Boolean(Workbook?.WBProps?.date1904);
+  return shown.map(({ name, sheet }, index) => {
+    const grid = gridOf(name, sheet, { maxCells: MAX_WORKBOOK_CELLS / shown.length, date1904 });
+    const moreSheets = index === shown.length - 1 && visible.length > shown.length;
+    return { ...grid, cutShort: grid.cutShort || moreSheets };
+  });
+}
+
+export const format: Format = {
+  async read(file) {
+    const grids = await visibleGrids(file);
+    if (grids.length === 0) throw new Error('The workbook has no visible sheet of cells');
+    const sheets = grids.map((grid) => ({
+      name: grid.name,
+      html: htmlOfGrid(grid),
+      cutShort: grid.cutShort,
+    }));
+    const text = grids.map((grid) => textOfGrid(grid, (cell) => cell.shown)).join('\n\f');
+    return { content: { form: 'sheets', sheets }, text, wantsOcr: false };
+  },
+
+  async layOut(file) {
+    const grids = await visibleGrids(file);
+    const text = grids.map((grid) => textOfGrid(grid, (cell) => cell.date ?? cell.shown)).join('\n\f');
+    return { text, wantsOcr: false };
+  },
+};

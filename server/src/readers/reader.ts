@@ -1,0 +1,82 @@
+import { readFile } from 'node:fs/promises';
+import type { CalendarDate } from '@fleet/core/calendar';
+import type { FileKind } from '@fleet/core/uploads';
+import { findDates } from './dates/find-dates';
+import { type Format, Locked } from './formats/format';
+import { MAX_OCR_PAGES, MAX_OCR_PAGES_FOR_DATES, MAX_TEXT_CHARS } from './limits';
+import { serveTasks } from './pool-child';
+import type { Reply, Results, Task } from './tasks';
+
+// The entry of the child process. Each decoder loads when first needed, since they are large.
+const FORMATS: Record<FileKind, () => Promise<{ format: Format }>> = {
+  pdf: () => import('./formats/pdf'),
+  doc: () => import('./formats/doc'),
+  docx: () => import('./formats/docx'),
+  xls: () => import('./formats/excel'),
+  xlsx: () => import('./formats/excel'),
+  jpg: () => import('./formats/picture'),
+  png: () => import('./formats/picture'),
+  heic: () => import('./formats/heic'),
+};
+
+/** Text that either database stores: PostgreSQL takes no NUL, and JSON no half of a surrogate pair. */
+const tidy = (text: string) =>
+  text
+    .slice(0, MAX_TEXT_CHARS)
+    .replace(/\r\n?|\f/g, '\n')
+    .replace(/[^\P{Cc}\t\n]|[\p{Cs}\uffff]/gu, '')
+    .trim();
+
+async function* recognisedPages(format: Format, file: Buffer, most: number) {
+  const { recognise } = await import('./ocr');
+  let count = 0;
+  for await (const scan of format.scans?.(file) ?? []) {
+    yield recognise(scan);
+    if (++count === most) return;
+  }
+}
+
+const layOut = (format: Format, file: Buffer) => format.layOut?.(file) ?? format.read(file);
+
+async function datesInScans(format: Format, file: Buffer, today: CalendarDate) {
+  let { text } = await layOut(format, file);
+  for await (const { laidOut } of recognisedPages(format, file, MAX_OCR_PAGES_FOR_DATES)) {
+    text += `\n\f${laidOut}`;
+    if (findDates(text, today).expiryDates.length > 0) break;
+  }
+  return findDates(text, today);
+}
+
+async function work(task: Exclude<Task, { job: 'warm' }>): Promise<Results[keyof Results]> {
+  const [{ format }, file] = await Promise.all([FORMATS[task.source.kind](), readFile(task.source.path)]);
+  switch (task.job) {
+    case 'read': {
+      const preview = await format.read(file);
+      return { ...preview, text: tidy(preview.text) };
+    }
+    case 'drawPage':
+      return { image: (await format.drawPage?.(file, task.page)) ?? null };
+    case 'recognise': {
+      let text = '';
+      for await (const page of recognisedPages(format, file, MAX_OCR_PAGES)) text += page.text;
+      return { text: tidy(text) };
+    }
+    case 'datesInScans':
+      return datesInScans(format, file, task.today);
+    case 'datesInText': {
+      const { text, wantsOcr } = await layOut(format, file);
+      return { ...findDates(text, task.today), wantsOcr };
+    }
+  }
+}
+
+function lockedOrThrow(error: unknown): Reply<never> {
+  if (error instanceof Locked) return { state: 'locked' };
+  throw error;
+}
+
+serveTasks((task: Task) => {
+  if (task.job !== 'warm') return work(task).then((result) => ({ state: 'ready', ...result }), lockedOrThrow);
+  void FORMATS[task.kind ?? 'pdf']();
+  return undefined;
+});
