@@ -35,7 +35,7 @@ export const categoryRoutes = {
     create: categoryFields,
     update: categoryFields.partial(),
   }),
-  moveDocuments: moveDocumentsRoute('/categories', 'category'),
+  moveDocuments: moveDocumentsRoute('/categories', 'category', ['admin', 'doc.edit']),
 };
 
 export const typeRoutes = {
@@ -49,5 +49,5 @@ export const typeRoutes = {
     create: typeFields,
     update: typeFields.omit({ categoryId: true }).partial(),
   }),
-  moveDocuments: moveDocumentsRoute('/types', 'type'),
+  moveDocuments: moveDocumentsRoute('/types', 'type', ['admin', 'doc.edit']),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Permission } from '../permissions';
 import { plateKey } from '../search';
 import { crudRoutes } from './crud';
 import {
@@ -86,12 +87,16 @@ const archiveImpactReply = z.object({
 });
 export type ArchiveImpact = z.infer<typeof archiveImpactReply>;
 
-export const moveDocumentsRoute = <const Path extends string>(path: Path, noun: string) =>
+export const moveDocumentsRoute = <const Path extends string>(
+  path: Path,
+  noun: string,
+  access: readonly Permission[],
+) =>
   route({
     method: 'POST',
     path: `${path}/:id/move-documents` as const,
     summary: `Move all documents of this ${noun}, history included, to another ${noun}`,
-    access: ['doc.edit'],
+    access,
     body: z.object({ toId: idField }),
     replies: { 200: z.object({ count: z.number() }) },
   });
@@ -140,7 +145,7 @@ function holderRoutesAt<const Path extends string, Reply extends z.ZodType, Shap
       summary: `Unlink a document from this ${noun}`,
       access: ['doc.edit'],
     }),
-    moveDocuments: moveDocumentsRoute(path, noun),
+    moveDocuments: moveDocumentsRoute(path, noun, ['doc.edit']),
   };
 }
 

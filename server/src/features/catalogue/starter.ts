@@ -1,6 +1,6 @@
-import { searchableText } from '@fleet/core/search';
 import { newId } from '../../db/columns';
 import type { Trx } from '../../db/schema';
+import { named } from './entries';
 
 const STARTER_CATALOGUE = {
   Insurance: ['Motor insurance', 'Cargo insurance'],
@@ -10,11 +10,11 @@ const STARTER_CATALOGUE = {
 };
 
 export async function addStarterCatalogue(trx: Trx, orgId: string): Promise<void> {
-  const named = (name: string) => ({ id: newId(), orgId, name, nameKey: searchableText(name) });
+  const entry = (name: string) => ({ id: newId(), orgId, ...named(name) });
   for (const [name, typeNames] of Object.entries(STARTER_CATALOGUE)) {
-    const category = named(name);
+    const category = entry(name);
     await trx.insertInto('categories').values(category).execute();
-    const types = typeNames.map((typeName) => ({ ...named(typeName), categoryId: category.id }));
+    const types = typeNames.map((typeName) => ({ ...entry(typeName), categoryId: category.id }));
     await trx.insertInto('types').values(types).execute();
   }
 }

@@ -13,8 +13,7 @@ export const fleetDdl: Ddl = {
       "orgId" TEXT NOT NULL REFERENCES organisations (id),
       name TEXT NOT NULL,
       "nameKey" TEXT NOT NULL,
-      UNIQUE ("orgId", id),
-      UNIQUE ("orgId", "nameKey")
+      UNIQUE ("orgId", id)
     )`,
     `CREATE TABLE types (
       id TEXT PRIMARY KEY,
@@ -25,7 +24,6 @@ export const fleetDdl: Ddl = {
       "requiredFor" TEXT,
       UNIQUE ("orgId", id),
       UNIQUE ("categoryId", id),
-      UNIQUE ("categoryId", "nameKey"),
       FOREIGN KEY ("orgId", "categoryId") REFERENCES categories ("orgId", id) ON DELETE CASCADE
     )`,
     `CREATE INDEX types_required ON types ("orgId", "requiredFor")`,
@@ -83,13 +81,13 @@ export const fleetDdl: Ddl = {
       CHECK ("issueDate" <= "expiryDate"),
       CHECK ("typeId" IS NULL OR "categoryId" IS NOT NULL),
       FOREIGN KEY ("orgId", "categoryId") REFERENCES categories ("orgId", id),
-      FOREIGN KEY ("categoryId", "typeId") REFERENCES types ("categoryId", id),
+      FOREIGN KEY ("categoryId", "typeId") REFERENCES types ("categoryId", id) ON UPDATE CASCADE,
       FOREIGN KEY ("orgId", "createdBy") REFERENCES users ("orgId", id),
       FOREIGN KEY ("orgId", "replacesId") REFERENCES documents ("orgId", id) DEFERRABLE INITIALLY DEFERRED,
       FOREIGN KEY ("orgId", "replacedById") REFERENCES documents ("orgId", id) DEFERRABLE INITIALLY DEFERRED
     )`,
     `CREATE INDEX documents_by_category ON documents ("orgId", "categoryId", "isCurrent", "sortKey")`,
-    `CREATE INDEX documents_by_type ON documents ("typeId", "isCurrent", "sortKey") WHERE "typeId" IS NOT NULL`,
+    `CREATE INDEX documents_by_type ON documents ("orgId", "typeId", "isCurrent", "sortKey")`,
     `CREATE INDEX documents_replaced ON documents ("chainId") WHERE "replacedById" IS NOT NULL`,
     `CREATE UNIQUE INDEX documents_one_successor ON documents ("orgId", "replacesId")
       WHERE "replacesId" IS NOT NULL`,

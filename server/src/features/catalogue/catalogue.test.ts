@@ -1,0 +1,84 @@
+import { expect, test } from 'vitest';
+import { serverForFile } from '../../../test/harness';
+
+const server = serverForFile();
+
+async function withOneDocument() {
+  const org = await server.newOrganisation();
+  const category = await org.create('/categories', { name: 'Customs' });
+  const type = await org.create('/types', { categoryId: category.id, name: 'Carnet' });
+  const document = await org.addDocument({ typeId: type.id });
+  return { org, category, type, document };
+}
+
+test('a renamed type shows on its documents', async () => {
+  const { org, type } = await withOneDocument();
+  await org.patch(`/types/${type.id}`, { name: 'TIR carnet' });
+  expect((await org.get('/documents')).body.items).toMatchObject([{ typeName: 'TIR carnet' }]);
+});
+
+test('a type used only in history cannot be deleted, nor its category, and a filter leads to that document', async () => {
+  const { org, category, type, document } = await withOneDocument();
+  const renewed = await org.create(`/documents/${document.id}/renew`, { expiryDate: '2090-01-01' });
+  await org.patch(`/documents/${renewed.id}`, { categoryId: null, typeId: null });
+
+  for (const path of [`/types/${type.id}`, `/categories/${category.id}`]) {
+    expect(await org.delete(path)).toMatchObject({ status: 409, body: { error: { count: 1 } } });
+  }
+  expect((await org.get(`/documents?scope=all&typeId=${type.id}`)).body.items).toMatchObject([
+    { id: document.id },
+  ]);
+});
+
+test('a deleted category takes its types, and what they required, with it', async () => {
+  const org = await server.newOrganisation();
+  const category = await org.create('/categories', { name: 'Customs' });
+  await org.create('/vehicles', { plate: 'V1' });
+  const type = await org.create('/types', {
+    categoryId: category.id,
+    name: 'Carnet',
+    requiredFor: 'vehicle',
+  });
+  expect((await org.get('/dashboard')).body.missing.vehicles).toBe(1);
+
+  expect((await org.delete(`/categories/${category.id}`)).status).toBe(204);
+  expect((await org.get(`/types/${type.id}`)).status).toBe(404);
+  expect((await org.get('/dashboard')).body.missing.vehicles).toBe(0);
+});
+
+test('documents moved to another category keep their types', async () => {
+  const { org, category, type, document } = await withOneDocument();
+  const target = await org.create('/categories', { name: 'Border' });
+  expect((await org.post(`/categories/${category.id}/move-documents`, { toId: target.id })).body).toEqual({
+    count: 1,
+  });
+  expect((await org.delete(`/categories/${category.id}`)).status).toBe(204);
+
+  expect((await org.get(`/documents/${document.id}`)).body).toMatchObject({
+    categoryId: target.id,
+    typeId: type.id,
+  });
+  expect((await org.get('/documents/facets')).body.categories).toEqual([{ id: target.id, count: 1 }]);
+});
+
+test("documents moved to another type take that type's category", async () => {
+  const { org, type, document } = await withOneDocument();
+  const target = (await org.get('/types')).body.items.find(
+    ({ categoryId }) => categoryId !== type.categoryId,
+  );
+  await org.post(`/types/${type.id}/move-documents`, { toId: target.id });
+  expect((await org.get(`/documents/${document.id}`)).body).toMatchObject({
+    categoryId: target.categoryId,
+    typeId: target.id,
+  });
+});
+
+test('the database itself refuses a type from another category', async () => {
+  const { org, document } = await withOneDocument();
+  const other = await org.create('/categories', { name: 'Border' });
+  const update = server.db
+    .updateTable('documents')
+    .set({ categoryId: other.id })
+    .where('id', '=', document.id);
+  await expect(update.execute()).rejects.toThrow(/foreign key/i);
+});

@@ -1,0 +1,55 @@
+import { spellDate } from '@fleet/core/calendar';
+import { DATE_ORDER_MESSAGE, endsBeforeItStarts, type Period } from '@fleet/core/cover';
+import type { Db } from '../../db/schema';
+import type { DocumentRow } from '../../db/tables/fleet';
+import { invalid } from '../../refusal';
+
+export function checkPeriod(period: Period, field: keyof Period = 'expiryDate'): void {
+  if (endsBeforeItStarts(period)) throw invalid(field, DATE_ORDER_MESSAGE);
+}
+
+/** Versions expire in their order. */
+export function checkPlaceInChain(expiryDate: string, previous?: Period, next?: Period): void {
+  if (previous && expiryDate <= previous.expiryDate) {
+    throw invalid(
+      'expiryDate',
+      `Choose a date after ${spellDate(previous.expiryDate)}, when the version before expires`,
+    );
+  }
+  if (next && expiryDate >= next.expiryDate) {
+    throw invalid(
+      'expiryDate',
+      `Choose a date before ${spellDate(next.expiryDate)}, when the next version expires`,
+    );
+  }
+}
+
+type Classification = Pick<DocumentRow, 'categoryId' | 'typeId'>;
+
+/** A type with no category brings its own. */
+export async function resolveClassification(
+  db: Db,
+  orgId: string,
+  { categoryId = null, typeId = null }: Partial<Classification>,
+): Promise<Classification> {
+  if (typeId) {
+    const type = await db
+      .selectFrom('types')
+      .select('categoryId')
+      .where('orgId', '=', orgId)
+      .where('id', '=', typeId)
+      .executeTakeFirstOrThrow(() => invalid('typeId', 'This type does not exist'));
+    if (categoryId && categoryId !== type.categoryId)
+      throw invalid('typeId', 'This type belongs to another category');
+    return { categoryId: type.categoryId, typeId };
+  }
+  if (categoryId) {
+    await db
+      .selectFrom('categories')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where('id', '=', categoryId)
+      .executeTakeFirstOrThrow(() => invalid('categoryId', 'This category does not exist'));
+  }
+  return { categoryId, typeId };
+}

@@ -1,0 +1,129 @@
+import type { driverFields, HolderKind, vehicleFields } from '@fleet/core/contract/holders';
+import { plateKey, searchableCode, searchableText } from '@fleet/core/search';
+import type { z } from 'zod';
+import type { Actor } from '../../actor';
+import { newId, toFlag } from '../../db/columns';
+import type { Db, Trx } from '../../db/schema';
+import type { HolderRow } from '../../db/tables/fleet';
+import { writeIn } from '../../db/transactions';
+import { conflict, invalid } from '../../refusal';
+import { changeDocuments } from '../documents/bookkeeping';
+import { refuseIfLinked } from '../documents/in-use';
+import { linkedDocumentIds } from '../documents/links';
+import { findHolder, type HolderRef, readHolder } from './queries';
+import type { HolderRecord } from './roll-up';
+import { refreshHolders } from './standing';
+
+export type HolderFields = Partial<z.output<typeof vehicleFields> & z.output<typeof driverFields>>;
+
+export const blankHolder = (orgId: string, kind: HolderKind): HolderRow => ({
+  id: newId(),
+  orgId,
+  kind,
+  name: '',
+  searchText: '',
+  plateKey: null,
+  make: null,
+  model: null,
+  year: null,
+  email: null,
+  phone: null,
+  archived: 0,
+  missingCount: 0,
+  earliestExpiry: null,
+  latestIssue: null,
+});
+
+export function withFields(
+  holder: HolderRow,
+  { plate, archived, exemptTypeIds, ...plain }: HolderFields,
+): HolderRow {
+  const row = { ...holder, ...plain, archived: archived === undefined ? holder.archived : toFlag(archived) };
+  if (row.kind === 'driver') return { ...row, searchText: searchableText(row.name) };
+  const name = plate ?? row.name;
+  const searchText = `${searchableCode(name)} ${searchableText(`${row.make ?? ''} ${row.model ?? ''}`)}`;
+  return { ...row, name, searchText, plateKey: plateKey(name) };
+}
+
+async function checkPlateIsFree(trx: Trx, holder: HolderRow): Promise<void> {
+  if (holder.plateKey === null || holder.archived) return;
+  const other = await trx
+    .selectFrom('holders')
+    .select(['id', 'name'])
+    .where('orgId', '=', holder.orgId)
+    .where('plateKey', '=', holder.plateKey)
+    .where((eb) => eb('archived', '=', eb.lit(0)))
+    .where('id', '<>', holder.id)
+    .executeTakeFirst();
+  if (other) {
+    throw conflict('duplicate_plate', `Another vehicle already has the plate ${other.name}`, {
+      field: 'plate',
+      existingId: other.id,
+    });
+  }
+}
+
+async function replaceExemptions(trx: Trx, { id, orgId, kind }: HolderRow, typeIds: string[]): Promise<void> {
+  await trx.deleteFrom('exemptions').where('holderId', '=', id).execute();
+  if (typeIds.length === 0) return;
+  const types = await trx
+    .selectFrom('types')
+    .select('id')
+    .where('orgId', '=', orgId)
+    .where('id', 'in', typeIds)
+    .execute();
+  if (types.length < new Set(typeIds).size) throw invalid('exemptTypeIds', 'This type does not exist');
+  await trx
+    .insertInto('exemptions')
+    .values(types.map((type) => ({ orgId, holderId: id, kind, typeId: type.id })))
+    .execute();
+}
+
+async function finishSaving(trx: Trx, actor: Actor, holder: HolderRow, { exemptTypeIds }: HolderFields) {
+  if (exemptTypeIds) await replaceExemptions(trx, holder, exemptTypeIds);
+  await refreshHolders(trx, [holder.id]);
+  return readHolder(trx, actor, holder);
+}
+
+export function createHolder(
+  db: Db,
+  actor: Actor,
+  kind: HolderKind,
+  fields: HolderFields,
+): Promise<HolderRecord> {
+  return writeIn(db, actor.orgId, async (trx) => {
+    const holder = withFields(blankHolder(actor.orgId, kind), fields);
+    await checkPlateIsFree(trx, holder);
+    await trx.insertInto('holders').values(holder).execute();
+    return finishSaving(trx, actor, holder, fields);
+  });
+}
+
+export function updateHolder(
+  db: Db,
+  actor: Actor,
+  ref: HolderRef,
+  fields: HolderFields,
+): Promise<HolderRecord> {
+  return writeIn(db, actor.orgId, async (trx) => {
+    const old = await findHolder(trx, actor.orgId, ref);
+    const holder = withFields(old, fields);
+    await checkPlateIsFree(trx, holder);
+    const { id, orgId, kind, ...columns } = holder;
+    const showsOnDocuments = holder.name !== old.name || holder.archived !== old.archived;
+    await changeDocuments(trx, actor, {
+      documentIds: showsOnDocuments ? await linkedDocumentIds(trx, id) : [],
+      isEdit: false,
+      apply: () => trx.updateTable('holders').set(columns).where('id', '=', id).execute(),
+    });
+    return finishSaving(trx, actor, holder, fields);
+  });
+}
+
+export function deleteHolder(db: Db, { orgId }: Actor, ref: HolderRef): Promise<void> {
+  return writeIn(db, orgId, async (trx) => {
+    const { id, kind } = await findHolder(trx, orgId, ref);
+    refuseIfLinked(kind, (await linkedDocumentIds(trx, id)).length);
+    await trx.deleteFrom('holders').where('id', '=', id).execute();
+  });
+}
