@@ -19,6 +19,17 @@ export const newPasswordField = anyPassword.min(
 export const secretField = z.string().min(1).max(512);
 
 export const deviceField = z.object({ fingerprint: secretField, label: requiredLine('Name the device') });
+export type DeviceClaim = z.infer<typeof deviceField>;
+
+export const credentialFields = z.object({ email: emailField, password: passwordField });
+
+export const founderFields = z.object({
+  name: requiredLine('Enter your name'),
+  email: emailField,
+  password: newPasswordField,
+});
+
+export const passwordChangeFields = z.object({ password: passwordField, newPassword: newPasswordField });
 
 export const userReply = z.object({
   id: idValue,
@@ -48,19 +59,25 @@ export const deviceStateReply = z.object({
   id: idValue,
   status: z.enum(['pending', 'approved', 'rejected', 'expired']),
 });
+export type DeviceState = z.infer<typeof deviceStateReply>;
+
+const linkedPassword = z.object({ token: secretField, password: newPasswordField });
 
 export const sessionRoutes = {
+  options: route({
+    method: 'GET',
+    path: '/auth/options',
+    summary: 'Tell what this server offers to someone who is not signed in',
+    access: 'public',
+    replies: { 200: z.object({ openSignUp: z.boolean(), sendsEmail: z.boolean() }) },
+  }),
   createOrganisation: route({
     method: 'POST',
     path: '/organisations',
     summary: 'Create an organisation with its first admin',
     access: 'public',
     body: organisationFields.pick({ name: true, timeZone: true }).extend({
-      admin: z.object({
-        name: requiredLine('Enter your name'),
-        email: emailField,
-        password: newPasswordField,
-      }),
+      admin: founderFields,
       device: deviceField,
       setupToken: secretField.nullish(),
     }),
@@ -71,12 +88,7 @@ export const sessionRoutes = {
     path: '/auth/login',
     summary: 'Sign in. A device that awaits approval gets 202',
     access: 'public',
-    body: z.object({
-      email: emailField,
-      password: passwordField,
-      device: deviceField,
-      location: orBlank(oneLine()).optional(),
-    }),
+    body: credentialFields.extend({ device: deviceField, location: orBlank(oneLine()).optional() }),
     replies: { 200: sessionReply, 202: z.object({ device: deviceStateReply }) },
   }),
   refresh: route({
@@ -99,5 +111,69 @@ export const sessionRoutes = {
     summary: 'Read the signed-in user, their permissions and their organisation',
     access: 'user',
     replies: { 200: identityReply },
+  }),
+  updateMe: route({
+    method: 'PATCH',
+    path: '/me',
+    summary: 'Record whether the signed-in user unlocks the app with biometrics',
+    access: 'user',
+    body: z.object({ biometricEnabled: z.boolean() }),
+    replies: { 200: identityReply },
+  }),
+  changePassword: route({
+    method: 'POST',
+    path: '/me/password',
+    summary: "Change the signed-in user's password, and sign out their other devices",
+    access: 'user',
+    body: passwordChangeFields,
+  }),
+  eraseMe: route({
+    method: 'POST',
+    path: '/me/erase',
+    summary: "Anonymise the signed-in user. The organisation's records stay",
+    access: 'user',
+    body: credentialFields.pick({ password: true }),
+  }),
+};
+
+/** Routes for the holder of a single-use link. Tokens travel in bodies, which proxies do not log. */
+export const linkRoutes = {
+  describe: route({
+    method: 'POST',
+    path: '/auth/link',
+    summary: 'Tell whom an invitation, reset or recovery link is for, without using it up',
+    access: 'public',
+    body: z.object({ token: secretField }),
+    replies: { 200: z.object({ email: z.string(), name: z.string(), organisationName: z.string() }) },
+  }),
+  acceptInvitation: route({
+    method: 'POST',
+    path: '/auth/accept-invite',
+    summary: 'Accept an invitation, which approves this device',
+    access: 'public',
+    body: linkedPassword.extend({ device: deviceField }),
+    replies: { 200: sessionReply },
+  }),
+  requestReset: route({
+    method: 'POST',
+    path: '/auth/forgot-password',
+    summary: 'Email a reset link. The reply is the same for an unknown address',
+    access: 'public',
+    body: credentialFields.pick({ email: true }),
+  }),
+  resetPassword: route({
+    method: 'POST',
+    path: '/auth/reset-password',
+    summary: 'Set a new password and sign out every device. It approves no device',
+    access: 'public',
+    body: linkedPassword,
+  }),
+  recover: route({
+    method: 'POST',
+    path: '/auth/recover',
+    summary: 'Use a link from the recover command: set a new password and approve this device',
+    access: 'public',
+    body: linkedPassword.extend({ device: deviceField }),
+    replies: { 200: sessionReply },
   }),
 };

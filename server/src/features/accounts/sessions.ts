@@ -15,7 +15,8 @@ export async function identityOn(db: Db, deviceId: string, now: Date): Promise<I
     .selectFrom('devices')
     .innerJoin('users', 'users.id', 'devices.userId')
     .innerJoin('roles', 'roles.id', 'users.roleId')
-    .select(['users.id', 'users.orgId', 'email', 'users.name', 'roleId', 'biometricEnabled', 'permissions'])
+    .select(['users.id', 'users.orgId', 'email', 'users.name', 'biometricEnabled', 'permissions'])
+    .select('roles.id as roleId')
     .where('devices.id', '=', deviceId)
     .where('devices.status', '=', 'approved')
     .where('users.active', '=', 1)
@@ -70,4 +71,23 @@ export function refreshSession({ db, clock }: Services, refreshToken: string): P
 
 export async function closeSession(db: Db, sessionId: string): Promise<void> {
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+}
+
+/** Ends a user's links, their open requests for approval, and their sessions but the one that is named. */
+export async function revokeAccess(trx: Trx, userId: string, keptSessionId = ''): Promise<void> {
+  const devices = trx.selectFrom('devices').select('id').where('userId', '=', userId);
+  await trx
+    .deleteFrom('sessions')
+    .where('deviceId', 'in', devices)
+    .where('id', '!=', keptSessionId)
+    .execute();
+  await trx.deleteFrom('one_time_links').where('userId', '=', userId).execute();
+  await trx.deleteFrom('devices').where('userId', '=', userId).where('status', '=', 'pending').execute();
+}
+
+/** For a restored database, whose sessions and links may have been ended since the backup. */
+export async function signOutEveryone(db: Db): Promise<void> {
+  for (const table of ['sessions', 'one_time_links', 'notifications'] as const) {
+    await db.deleteFrom(table).execute();
+  }
 }

@@ -20,8 +20,8 @@ export const accountsDdl: Ddl = {
     )`,
     `CREATE TABLE users (
       id TEXT PRIMARY KEY,
-      "orgId" TEXT NOT NULL,
-      "roleId" TEXT NOT NULL,
+      "orgId" TEXT NOT NULL REFERENCES organisations (id),
+      "roleId" TEXT,
       email TEXT NOT NULL,
       name TEXT NOT NULL,
       "passwordHash" TEXT,
@@ -31,7 +31,8 @@ export const accountsDdl: Ddl = {
       UNIQUE ("orgId", id),
       FOREIGN KEY ("orgId", "roleId") REFERENCES roles ("orgId", id)
     )`,
-    `CREATE UNIQUE INDEX users_by_email ON users (email) WHERE active = 1 AND "passwordHash" IS NOT NULL`,
+    `CREATE INDEX users_by_email ON users (email)`,
+    `CREATE UNIQUE INDEX users_one_per_email ON users (email) WHERE active = 1 AND "passwordHash" IS NOT NULL`,
     `CREATE TABLE devices (
       id TEXT PRIMARY KEY,
       "orgId" TEXT NOT NULL,
@@ -40,9 +41,11 @@ export const accountsDdl: Ddl = {
       label TEXT NOT NULL,
       status TEXT NOT NULL,
       "createdAt" TEXT NOT NULL,
+      "requestedAt" TEXT NOT NULL,
       UNIQUE ("userId", "fingerprintHash"),
       FOREIGN KEY ("orgId", "userId") REFERENCES users ("orgId", id)
     )`,
+    `CREATE INDEX devices_in_order ON devices ("orgId", "requestedAt", id)`,
     `CREATE TABLE sessions (
       id TEXT PRIMARY KEY,
       "deviceId" TEXT NOT NULL REFERENCES devices (id) ON DELETE CASCADE,
@@ -59,6 +62,35 @@ export const accountsDdl: Ddl = {
     `CREATE TABLE one_time_links (
       "tokenHash" TEXT PRIMARY KEY,
       purpose TEXT NOT NULL,
+      "userId" TEXT REFERENCES users (id),
+      "deviceId" TEXT REFERENCES devices (id) ON DELETE CASCADE,
+      "expiresAt" TEXT NOT NULL
+    )`,
+    `CREATE TABLE notifications (
+      id TEXT PRIMARY KEY,
+      "userId" TEXT NOT NULL REFERENCES users (id),
+      "deviceId" TEXT NOT NULL REFERENCES devices (id) ON DELETE CASCADE,
+      title TEXT NOT NULL,
+      body TEXT NOT NULL,
+      "expiresAt" TEXT NOT NULL
+    )`,
+    `CREATE INDEX notifications_by_user ON notifications ("userId", id)`,
+    `CREATE TABLE login_logs (
+      id TEXT PRIMARY KEY,
+      "orgId" TEXT NOT NULL,
+      "userId" TEXT NOT NULL,
+      "deviceId" TEXT REFERENCES devices (id) ON DELETE SET NULL,
+      "deviceLabel" TEXT,
+      result TEXT NOT NULL,
+      at TEXT NOT NULL,
+      location TEXT,
+      FOREIGN KEY ("orgId", "userId") REFERENCES users ("orgId", id)
+    )`,
+    `CREATE INDEX login_logs_in_order ON login_logs ("orgId", at, id)`,
+    `CREATE INDEX login_logs_by_device ON login_logs ("deviceId")`,
+    `CREATE TABLE throttles (
+      "keyHash" TEXT PRIMARY KEY,
+      tries INTEGER NOT NULL,
       "expiresAt" TEXT NOT NULL
     )`,
   ],

@@ -1,0 +1,79 @@
+import type { Actor } from '../../actor';
+import type { Db, Trx } from '../../db/schema';
+import { writeIn } from '../../db/transactions';
+import { invalid, notSignedIn } from '../../refusal';
+import { keepAnAdmin } from './members';
+import { hashPassword, passwordMatches } from './passwords';
+import { revokeAccess } from './sessions';
+import { countTry, refuseIfThrottled, throttleOn } from './throttles';
+
+/** A wrong password here is a 400: a 401 would sign the user out. */
+async function confirmPassword(db: Db, { userId, deviceId, now }: Actor, password: string) {
+  const throttles = [throttleOn('device', deviceId)];
+  await refuseIfThrottled(db, throttles, now);
+  const user = await db
+    .selectFrom('users')
+    .select(['email', 'passwordHash'])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
+  if (!(await passwordMatches(password, user.passwordHash))) {
+    await countTry(db, throttles, now);
+    throw invalid('password', 'This is not your password');
+  }
+  await refuseIfThrottled(db, throttles, now);
+  return user;
+}
+
+/** A reset that finished while the password was being checked has ended the session, and wins. */
+const writeIfSignedIn = (db: Db, { orgId, sessionId }: Actor, work: (trx: Trx) => Promise<void>) =>
+  writeIn(db, orgId, async (trx) => {
+    await trx
+      .selectFrom('sessions')
+      .select('id')
+      .where('id', '=', sessionId)
+      .executeTakeFirstOrThrow(() => notSignedIn());
+    await work(trx);
+  });
+
+export async function changePassword(
+  db: Db,
+  actor: Actor,
+  { password, newPassword }: { password: string; newPassword: string },
+): Promise<void> {
+  await confirmPassword(db, actor, password);
+  const passwordHash = await hashPassword(newPassword);
+  await writeIfSignedIn(db, actor, async (trx) => {
+    await trx.updateTable('users').set({ passwordHash }).where('id', '=', actor.userId).execute();
+    await revokeAccess(trx, actor.userId, actor.sessionId);
+  });
+}
+
+/** The row stays, with nothing personal in it, because documents and reminders name their author. */
+export async function eraseAccount(db: Db, actor: Actor, password: string): Promise<void> {
+  const { orgId, userId } = actor;
+  const { email } = await confirmPassword(db, actor, password);
+  const nobody = { name: 'Deleted user', email: `${userId}@deleted.invalid` };
+  await writeIfSignedIn(db, actor, async (trx) => {
+    await trx
+      .updateTable('users')
+      .set({ ...nobody, roleId: null, passwordHash: null, active: 0, biometricEnabled: 0 })
+      .where('id', '=', userId)
+      .execute();
+    await keepAnAdmin(trx, orgId);
+    await trx
+      .updateTable('login_logs')
+      .set({ location: null, deviceLabel: null })
+      .where('orgId', '=', orgId)
+      .where('userId', '=', userId)
+      .execute();
+    for (const table of ['notifications', 'one_time_links', 'devices'] as const) {
+      await trx.deleteFrom(table).where('userId', '=', userId).execute();
+    }
+    await trx
+      .deleteFrom('outbox')
+      .where('orgId', '=', orgId)
+      .where('target', '=', email)
+      .where('purpose', 'in', ['invitation', 'reset', 'approval'])
+      .execute();
+  });
+}

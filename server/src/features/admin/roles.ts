@@ -1,0 +1,65 @@
+import type { PageQuery } from '@fleet/core/contract/fields';
+import type { Paged } from '@fleet/core/contract/replies';
+import type { Role } from '@fleet/core/contract/roles';
+import { fromJson, newId, toJson } from '../../db/columns';
+import { fetchPage, mapPage } from '../../db/paging';
+import type { Db, Tables, Trx } from '../../db/schema';
+import { writeIn } from '../../db/transactions';
+import { conflict, notFound } from '../../refusal';
+import { keepAnAdmin } from '../accounts/members';
+
+type RoleFields = Pick<Role, 'name' | 'permissions'>;
+
+const selectRoles = (db: Db, orgId: string) => db.selectFrom('roles').selectAll().where('orgId', '=', orgId);
+
+const toRole = (row: Tables['roles']): Role => ({ ...row, permissions: [...fromJson(row.permissions)] });
+
+export const listRoles = async (db: Db, orgId: string, query: PageQuery): Promise<Paged<Role>> =>
+  mapPage(await fetchPage(selectRoles(db, orgId), { table: 'roles', by: 'name' }, query), toRole);
+
+export const readRole = (db: Db, orgId: string, id: string): Promise<Role> =>
+  selectRoles(db, orgId)
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => notFound('role'))
+    .then(toRole);
+
+async function saveRole(trx: Trx, role: Role): Promise<Role> {
+  const others = await selectRoles(trx, role.orgId).where('id', '!=', role.id).execute();
+  const twin = others.find(({ name }) => name.toLowerCase() === role.name.toLowerCase());
+  if (twin) {
+    throw conflict('duplicate', `There is already a role named ${twin.name}`, {
+      field: 'name',
+      existingId: twin.id,
+    });
+  }
+  const fields = { name: role.name, permissions: toJson<Readonly<Role['permissions']>>(role.permissions) };
+  await trx
+    .insertInto('roles')
+    .values({ ...role, ...fields })
+    .onConflict((clash) => clash.column('id').doUpdateSet(fields))
+    .execute();
+  await keepAnAdmin(trx, role.orgId);
+  return role;
+}
+
+export const createRole = (db: Db, orgId: string, fields: RoleFields): Promise<Role> =>
+  writeIn(db, orgId, (trx) => saveRole(trx, { ...fields, id: newId(), orgId }));
+
+export const updateRole = (db: Db, orgId: string, id: string, change: Partial<RoleFields>): Promise<Role> =>
+  writeIn(db, orgId, async (trx) => saveRole(trx, { ...(await readRole(trx, orgId, id)), ...change }));
+
+export const deleteRole = (db: Db, orgId: string, id: string): Promise<void> =>
+  writeIn(db, orgId, async (trx) => {
+    await readRole(trx, orgId, id);
+    const users = await trx
+      .selectFrom('users')
+      .select('id')
+      .where('orgId', '=', orgId)
+      .where('roleId', '=', id)
+      .execute();
+    if (users.length > 0) {
+      const holders = users.length === 1 ? '1 user has' : `${users.length} users have`;
+      throw conflict('role_in_use', `${holders} this role. Give them another first`, { count: users.length });
+    }
+    await trx.deleteFrom('roles').where('id', '=', id).execute();
+  });
