@@ -1,4 +1,4 @@
-import { shiftByDays } from './calendar';
+import { dateAt, daysFromTo, LAST_DATE, shiftByDays } from './calendar';
 
 export const REMINDER_STATUSES = ['scheduled', 'sending', 'sent', 'partial', 'failed', 'cancelled'] as const;
 export type ReminderStatus = (typeof REMINDER_STATUSES)[number];
@@ -23,11 +23,20 @@ export interface MovedReminders<Reminder> {
   leftOut: Reminder[];
 }
 
-function moveBy<Reminder extends Timed>(reminders: Reminder[], days: number, { now, timeZone }: Moment) {
+function movedTime(sendAt: Date, days: number, { now, timeZone }: Moment): string | undefined {
+  const day = dateAt(sendAt, timeZone);
+  // An expiry date that stands for "never" can move a reminder off either end of the calendar.
+  if (days < daysFromTo(day, dateAt(now, timeZone)) || days > daysFromTo(day, LAST_DATE) - 3)
+    return undefined;
+  const moved = shiftByDays(sendAt, days, timeZone);
+  return moved > now ? moved.toISOString() : undefined;
+}
+
+function moveBy<Reminder extends Timed>(reminders: Reminder[], days: number, moment: Moment) {
   const plan: MovedReminders<Reminder> = { moved: [], leftOut: [] };
   for (const reminder of reminders) {
-    const sendAt = shiftByDays(new Date(reminder.sendAt), days, timeZone);
-    if (sendAt > now) plan.moved.push({ reminder, sendAt: sendAt.toISOString() });
+    const sendAt = movedTime(new Date(reminder.sendAt), days, moment);
+    if (sendAt) plan.moved.push({ reminder, sendAt });
     else plan.leftOut.push(reminder);
   }
   return plan;

@@ -62,8 +62,10 @@ export const composeEmail = (brand: Brand, wording: Wording): ComposedMessage =>
   html: brandedHtml(brand, wording),
 });
 
-export const composeChat = (brand: Brand, wording: Wording): ComposedMessage => ({
+const composeChat = (brand: Brand, wording: Wording): ComposedMessage => ({
   subject: wording.subject,
   text: plainText(brand, wording),
   html: null,
 });
+
+export const composeFor = { email: composeEmail, chat: composeChat };

@@ -1,19 +1,10 @@
-import { createTransport } from 'nodemailer';
 import type { Config } from '../../config';
-import type { Gateway, Gateways } from './gateway';
+import { chatWebhook } from './chat-webhook';
+import type { Gateways } from './gateway';
+import { smtpGateway } from './smtp';
 
-function smtpGateway({ url, from }: NonNullable<Config['mail']>): Gateway {
-  const transport = createTransport(url);
-  return {
-    async send({ target, subject, text, html }) {
-      await transport.sendMail({ from, to: target, subject, text, html: html ?? undefined });
-    },
-    close: () => transport.close(),
-  };
-}
-
-export const openGateways = ({ mail }: Config): Gateways => ({
+export const openGateways = ({ mail, chat }: Config): Gateways => ({
   email: mail ? smtpGateway(mail) : null,
-  chat: null,
+  chat: chat ? chatWebhook(chat) : null,
   push: null,
 });

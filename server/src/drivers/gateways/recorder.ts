@@ -1,11 +1,5 @@
+import type { RecordedMessage } from '@fleet/core/contract/stand-in';
 import type { Gateway, Gateways } from './gateway';
-
-export interface RecordedMessage {
-  channel: keyof Gateways;
-  target: string;
-  subject: string;
-  text: string;
-}
 
 /** The stand-in's gateways, which record messages in place of sending them. */
 export interface Recorder {

@@ -1,25 +1,32 @@
-import { shiftByDays } from '@fleet/core/calendar';
+import { remindersForNewExpiry, remindersForRenewal } from '@fleet/core/reminders';
 import type { Actor } from '../../actor';
 import { newId } from '../../db/columns';
 import type { Trx } from '../../db/schema';
+import { addRecipients, recipientsOf } from './recipients';
 
 const updateFor = (trx: Trx, orgId: string, documentIds: string[]) =>
   trx.updateTable('reminders').where('orgId', '=', orgId).where('documentId', 'in', documentIds);
 
-const remindersOf = (trx: Trx, orgId: string, documentId: string) =>
-  trx
-    .selectFrom('reminders')
-    .select(['id', 'sendAt'])
-    .where('orgId', '=', orgId)
-    .where('documentId', '=', documentId);
+const remindersOf = (trx: Trx, orgId: string, documentIds: string[]) =>
+  trx.selectFrom('reminders').where('orgId', '=', orgId).where('documentId', 'in', documentIds);
 
-/** These documents moved to history. */
-export async function suspendReminders(trx: Trx, { orgId }: Actor, documentIds: string[]): Promise<void> {
+const timesOf = (trx: Trx, orgId: string, documentId: string) =>
+  remindersOf(trx, orgId, [documentId]).select(['id', 'sendAt', 'status']).execute();
+
+async function cancelFor(trx: Trx, orgId: string, documentIds: string[], cause: 'history' | 'deletion') {
+  await trx
+    .deleteFrom('outbox')
+    .where('reminderId', 'in', remindersOf(trx, orgId, documentIds).select('id'))
+    .execute();
   await updateFor(trx, orgId, documentIds)
-    .set({ status: 'cancelled', cancelledBy: 'history' })
+    .set({ status: 'cancelled', cancelledBy: cause })
     .where('status', 'in', ['scheduled', 'sending'])
     .execute();
 }
+
+/** These documents moved to history. */
+export const suspendReminders = (trx: Trx, { orgId }: Actor, documentIds: string[]): Promise<void> =>
+  cancelFor(trx, orgId, documentIds, 'history');
 
 /** These documents are current again. */
 export async function resumeReminders(trx: Trx, { orgId, now }: Actor, documentIds: string[]): Promise<void> {
@@ -32,11 +39,13 @@ export async function resumeReminders(trx: Trx, { orgId, now }: Actor, documentI
 
 /** This document is about to be deleted. Its reminders stay, as a record. */
 export async function releaseReminders(trx: Trx, { orgId }: Actor, documentId: string): Promise<void> {
-  await updateFor(trx, orgId, [documentId])
-    .set({ status: 'cancelled', cancelledBy: 'deletion' })
-    .where('status', 'in', ['scheduled', 'sending'])
-    .execute();
-  await updateFor(trx, orgId, [documentId]).set({ documentId: null }).execute();
+  await cancelFor(trx, orgId, [documentId], 'deletion');
+  const title = trx
+    .selectFrom('documents')
+    .select('title')
+    .where('orgId', '=', orgId)
+    .where('id', '=', documentId);
+  await updateFor(trx, orgId, [documentId]).set({ documentId: null, deletedTitle: title }).execute();
 }
 
 /** The expiry date moved by `days`. A reminder that would land in the past keeps its time. */
@@ -46,46 +55,31 @@ export async function shiftReminders(
   documentId: string,
   days: number,
 ): Promise<void> {
-  const scheduled = await remindersOf(trx, actor.orgId, documentId)
-    .where('status', '=', 'scheduled')
-    .execute();
-  for (const { id, sendAt } of scheduled) {
-    const moved = shiftByDays(new Date(sendAt), days, actor.timeZone);
-    if (moved <= actor.now) continue;
-    await trx.updateTable('reminders').set({ sendAt: moved.toISOString() }).where('id', '=', id).execute();
+  const { moved } = remindersForNewExpiry(await timesOf(trx, actor.orgId, documentId), days, actor);
+  for (const { reminder, sendAt } of moved) {
+    await trx.updateTable('reminders').set({ sendAt }).where('id', '=', reminder.id).execute();
   }
 }
 
 /** A renewal expires `days` later. It gets each reminder that is not cancelled, unless that would be past. */
 export async function copyReminders(
   trx: Trx,
-  { orgId, userId, now, timeZone }: Actor,
+  actor: Actor,
   { fromId, toId, days }: { fromId: string; toId: string; days: number },
 ): Promise<void> {
-  const originals = await remindersOf(trx, orgId, fromId).where('status', '<>', 'cancelled').execute();
-  for (const original of originals) {
-    const sendAt = shiftByDays(new Date(original.sendAt), days, timeZone);
-    if (sendAt <= now) continue;
+  const { orgId, userId } = actor;
+  const { moved } = remindersForRenewal(await timesOf(trx, orgId, fromId), days, actor);
+  if (moved.length === 0) return;
+  const recipients = await recipientsOf(
+    trx,
+    moved.map(({ reminder }) => reminder.id),
+  );
+  for (const { reminder, sendAt } of moved) {
     const id = newId();
     await trx
       .insertInto('reminders')
-      .values({
-        id,
-        orgId,
-        documentId: toId,
-        sendAt: sendAt.toISOString(),
-        status: 'scheduled',
-        createdBy: userId,
-      })
+      .values({ id, orgId, documentId: toId, sendAt, status: 'scheduled', createdBy: userId })
       .execute();
-    const recipients = await trx
-      .selectFrom('recipients')
-      .selectAll()
-      .where('reminderId', '=', original.id)
-      .execute();
-    await trx
-      .insertInto('recipients')
-      .values(recipients.map((recipient) => ({ ...recipient, id: newId(), reminderId: id })))
-      .execute();
+    await addRecipients(trx, id, recipients(reminder.id));
   }
 }
