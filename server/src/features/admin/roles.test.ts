@@ -1,0 +1,59 @@
+import { PERMISSIONS } from '@fleet/core/permissions';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { accountSteps } from '../../../test/accounts';
+import { serverForFile } from '../../../test/harness';
+
+const server = serverForFile();
+const { invite, join, roleId } = accountSteps(server);
+
+test('a new organisation has the roles Admin, Manager and Viewer', async () => {
+  const org = await server.newOrganisation();
+  expect((await org.get('/roles')).body.items).toMatchObject([
+    { name: 'Admin', permissions: PERMISSIONS },
+    { name: 'Manager', permissions: PERMISSIONS.slice(0, -1) },
+    { name: 'Viewer', permissions: ['doc.view'] },
+  ]);
+});
+
+test('a user holds exactly what their role lists, from the next request on', async () => {
+  const org = await server.newOrganisation();
+  const member = await join(org, 'Viewer');
+  const holdsWhatIsListed = fc.asyncProperty(
+    fc.array(fc.constantFrom(...PERMISSIONS)),
+    async (permissions) => {
+      await org.patch(`/roles/${member.user.roleId}`, { permissions });
+      expect((await member.get('/me')).body.user.permissions.sort()).toEqual(
+        [...new Set(permissions)].sort(),
+      );
+      expect((await member.get('/roles')).status).toBe(permissions.includes('admin') ? 200 : 403);
+    },
+  );
+  await fc.assert(holdsWhatIsListed, { numRuns: 25 });
+});
+
+test('a role can be added, renamed and deleted', async () => {
+  const org = await server.newOrganisation();
+  const { id } = await org.create('/roles', { name: 'Workshop', permissions: ['fleet.edit'] });
+  await org.patch(`/roles/${id}`, { name: 'Garage' });
+  expect((await org.get(`/roles/${id}`)).body).toMatchObject({ name: 'Garage', permissions: ['fleet.edit'] });
+  expect((await org.delete(`/roles/${id}`)).status).toBe(204);
+  expect((await org.get(`/roles/${id}`)).status).toBe(404);
+});
+
+test.each([
+  [{ name: ' viewer ', permissions: [] }, 409, 'name'],
+  [{ name: ' ', permissions: [] }, 400, 'name'],
+  [{ name: 'Root', permissions: ['everything'] }, 400, 'permissions.0'],
+  [{ name: 'Root', permissions: 'admin' }, 400, 'permissions'],
+])('%o is refused beside its field', async (role, status, field) => {
+  const org = await server.newOrganisation();
+  expect(await org.post('/roles', role)).toMatchObject({ status, body: { error: { field } } });
+});
+
+test('a role in use cannot be deleted, and the refusal counts its users', async () => {
+  const org = await server.newOrganisation();
+  await invite(org, 'Admin');
+  const reply = await org.delete(`/roles/${await roleId(org, 'Admin')}`);
+  expect(reply).toMatchObject({ status: 409, body: { error: { count: 2 } } });
+});
