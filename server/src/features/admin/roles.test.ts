@@ -42,13 +42,12 @@ test('a role can be added, renamed and deleted', async () => {
 });
 
 test.each([
-  [{ name: ' viewer ', permissions: [] }, 409, 'name'],
-  [{ name: ' ', permissions: [] }, 400, 'name'],
-  [{ name: 'Root', permissions: ['everything'] }, 400, 'permissions.0'],
-  [{ name: 'Root', permissions: 'admin' }, 400, 'permissions'],
-])('%o is refused beside its field', async (role, status, field) => {
+  [{ name: ' ', permissions: [] }, 'name'],
+  [{ name: 'Root', permissions: ['everything'] }, 'permissions.0'],
+  [{ name: 'Root', permissions: 'admin' }, 'permissions'],
+])('%o is refused beside its field', async (role, field) => {
   const org = await server.newOrganisation();
-  expect(await org.post('/roles', role)).toMatchObject({ status, body: { error: { field } } });
+  expect(await org.post('/roles', role)).toMatchObject({ status: 400, body: { error: { field } } });
 });
 
 test('a role in use cannot be deleted, and the refusal counts its users', async () => {

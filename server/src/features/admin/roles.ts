@@ -24,14 +24,6 @@ export const readRole = (db: Db, orgId: string, id: string): Promise<Role> =>
     .then(toRole);
 
 async function saveRole(trx: Trx, role: Role): Promise<Role> {
-  const others = await selectRoles(trx, role.orgId).where('id', '!=', role.id).execute();
-  const twin = others.find(({ name }) => name.toLowerCase() === role.name.toLowerCase());
-  if (twin) {
-    throw conflict('duplicate', `There is already a role named ${twin.name}`, {
-      field: 'name',
-      existingId: twin.id,
-    });
-  }
   const fields = { name: role.name, permissions: toJson<Readonly<Role['permissions']>>(role.permissions) };
   await trx
     .insertInto('roles')
