@@ -1,13 +1,16 @@
 import { APPROVAL_MINUTES } from '@fleet/core/contract/devices';
+import { sql } from 'kysely';
 import type { Trx } from '../../db/schema';
 import { composeEmail, type Wording } from '../../messages/layout';
 import { readOrganisation } from '../organisation/queries';
 import { enqueueMessages } from '../outbox/enqueue';
 
+const PURPOSES = ['invitation', 'reset', 'approval'] as const;
+
 interface Envelope {
   orgId: string;
   email: string;
-  purpose: 'invitation' | 'reset' | 'approval';
+  purpose: (typeof PURPOSES)[number];
   now: Date;
 }
 
@@ -20,6 +23,23 @@ export async function queueEmail(
   const organisation = await readOrganisation(trx, orgId, now);
   const message = composeEmail(organisation, wordingFor(organisation.name));
   await enqueueMessages(trx, [{ orgId, purpose, channel: 'email', target: email, ...message }], now);
+}
+
+/** Drops the unsent account emails to or about an address, and replaces it in the email log. */
+export async function eraseFromEmails(trx: Trx, orgId: string, email: string, alias: string): Promise<void> {
+  await trx
+    .deleteFrom('outbox')
+    .where('orgId', '=', orgId)
+    .where('purpose', 'in', PURPOSES)
+    .where(sql<boolean>`(target = ${email} or replace(text, ${`(${email})`}, '') <> text)`)
+    .execute();
+  await trx
+    .updateTable('deliveries')
+    .set({ target: alias, error: sql`replace(error, ${email}, ${alias})` })
+    .where('orgId', '=', orgId)
+    .where('purpose', 'in', PURPOSES)
+    .where('target', '=', email)
+    .execute();
 }
 
 // The email log keeps subjects, so none of these names a person: they may later delete their data.

@@ -2,6 +2,7 @@ import type { Actor } from '../../actor';
 import type { Db, Trx } from '../../db/schema';
 import { writeIn } from '../../db/transactions';
 import { invalid, notSignedIn } from '../../refusal';
+import { eraseFromEmails } from './emails';
 import { keepAnAdmin } from './members';
 import { hashPassword, passwordMatches } from './passwords';
 import { revokeAccess } from './sessions';
@@ -69,11 +70,6 @@ export async function eraseAccount(db: Db, actor: Actor, password: string): Prom
     for (const table of ['notifications', 'one_time_links', 'devices'] as const) {
       await trx.deleteFrom(table).where('userId', '=', userId).execute();
     }
-    await trx
-      .deleteFrom('outbox')
-      .where('orgId', '=', orgId)
-      .where('target', '=', email)
-      .where('purpose', 'in', ['invitation', 'reset', 'approval'])
-      .execute();
+    await eraseFromEmails(trx, orgId, email, nobody.email);
   });
 }
