@@ -1,4 +1,5 @@
 import { plusMinutes } from '@fleet/core/calendar';
+import { settleOutbox } from '../src/features/outbox/enqueue';
 import { newDevice, newEmail, PASSWORD } from './harness';
 
 /** What the tests of sign-in, devices and users do again and again. */
@@ -7,7 +8,7 @@ export function accountSteps(server) {
     server.anonymous.post('/auth/login', { email: user.email, password: PASSWORD, device, ...fields });
 
   async function messagesTo(target, channel = 'email') {
-    await server.services.scheduler.settle('outbox');
+    await settleOutbox(server.services.scheduler);
     return server.recorder.messages.filter((sent) => sent.target === target && sent.channel === channel);
   }
 
