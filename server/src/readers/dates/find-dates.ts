@@ -1,8 +1,50 @@
 import type { CalendarDate } from '@fleet/core/calendar';
+import { MAX_TEXT_CHARS } from '../limits';
 import type { FoundDates } from '../reading';
+import { type Role, STRENGTH } from './labels';
+import { possibleOrders } from './order';
+import { labelMentions } from './roles';
+import { findMentions, type Mention, normalise, type Order } from './spellings';
 
-export function findDates(text: string, _today: CalendarDate): FoundDates {
-  const after = (label: string) =>
-    new RegExp(`${label}\\D*(\\d{4}-\\d\\d-\\d\\d)`, 'i').exec(text)?.slice(1) ?? [];
-  return { expiryDates: after('expir'), issueDates: after('issue') };
+const MAX_OFFERS = 6;
+
+/**
+ * The dates that a text itself calls its expiry and its issue. Tabs or runs of spaces part the columns of a
+ * table, and a form feed parts pages. `today` only places two-digit years.
+ */
+export function findDates(source: string, today: CalendarDate): FoundDates {
+  const text = normalise(source.slice(0, MAX_TEXT_CHARS));
+  const mentions = findMentions(text, today);
+  const labelled = [...labelMentions(text, mentions)].flatMap(([mention, label]) =>
+    label && (mention.readings.dayFirst ?? mention.readings.monthFirst) ? [{ mention, ...label }] : [],
+  );
+  const ranked = (roles: Role[], least: number) =>
+    labelled
+      .filter(({ role, strength }) => roles.includes(role) && strength >= least)
+      .sort((a, b) => b.strength - a.strength)
+      .map(({ mention }) => mention);
+
+  // "Validity: 1 March 2027", with no second date, names the end.
+  const expiries = [...ranked(['expiry'], STRENGTH.likely), ...ranked(['period'], STRENGTH.likely)];
+  const clearIssues = ranked(['issue'], STRENGTH.likely);
+  const hinted = clearIssues.length === 0 && expiries.length > 0;
+  const issues = (hinted ? ranked(['issue'], STRENGTH.hint) : clearIssues).filter(
+    ({ monthOnly }) => !monthOnly,
+  );
+
+  const term: [Mention, Mention] | undefined = issues[0] && expiries[0] && [issues[0], expiries[0]];
+  const orders = new Map<string, Order[]>();
+  function datesOf({ readings, separator }: Mention): CalendarDate[] {
+    const { dayFirst, monthFirst } = readings;
+    if (!separator || !dayFirst || !monthFirst) return [dayFirst ?? monthFirst ?? []].flat();
+    const open = orders.get(separator) ?? possibleOrders(separator, { text, mentions, term });
+    orders.set(separator, open);
+    return open.flatMap((order) => readings[order] ?? []);
+  }
+
+  const offers = (dates: CalendarDate[]) => [...new Set(dates)].slice(0, MAX_OFFERS);
+  const expiryDates = offers(expiries.flatMap(datesOf));
+  const couldPrecede = (date: CalendarDate) =>
+    expiryDates.length === 0 || expiryDates.some((expiry) => date <= expiry);
+  return { expiryDates, issueDates: offers(issues.flatMap(datesOf).filter(couldPrecede)) };
 }
