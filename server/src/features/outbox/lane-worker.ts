@@ -8,6 +8,8 @@ import { claimDue, LEASE_MS, renewLeases } from './leases';
 
 /** While slow messages hold some of a lane's places, new ones are looked for this often. */
 const LOOK_AGAIN_MS = 250;
+/** Answers that come this close together share one commit. */
+const GATHER_MS = 20;
 const RENEW_EVERY_MS = LEASE_MS / 6;
 
 /** Gives the function that sends all that is due in a lane. When stopping, it finishes what it has begun. */
@@ -49,17 +51,14 @@ export function laneWorker(services: Services, lane: Lane): (stopping: AbortSign
     return claimed.length;
   }
 
-  async function nextFinishOrPause(): Promise<void> {
-    let pause: NodeJS.Timeout | undefined;
-    if (finished.length === 0) {
-      await new Promise<void>((resolve) => {
-        onFinish = resolve;
-        pause = setTimeout(resolve, LOOK_AGAIN_MS);
-      });
-    }
-    clearTimeout(pause);
-    // Lets requests in, and lets answers that arrive together share one commit.
-    await nextTurn();
+  async function waitForAnswers(count: number, atMostMs: number): Promise<void> {
+    let timer: NodeJS.Timeout | undefined;
+    await new Promise<void>((resolve) => {
+      timer = setTimeout(resolve, atMostMs);
+      onFinish = () => void (finished.length >= count && resolve());
+      onFinish();
+    });
+    clearTimeout(timer);
   }
 
   return async (stopping) => {
@@ -68,7 +67,10 @@ export function laneWorker(services: Services, lane: Lane): (stopping: AbortSign
       await keepLeases();
       const claimed = stopping.aborted ? 0 : await fillFreePlaces();
       if (claimed === 0 && held.size === 0) return;
-      await nextFinishOrPause();
+      await waitForAnswers(Math.min(1, held.size), LOOK_AGAIN_MS);
+      await waitForAnswers(held.size, GATHER_MS);
+      // A gateway that answers at once must not keep requests out.
+      await nextTurn();
     }
   };
 }
