@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import sharp from 'sharp';
 import Tesseract from 'tesseract.js';
 import { layOutWords, type Word } from './layout';
+import { levellingTurns } from './skew';
 
 const SURE = 75;
 const DOUBTFUL = 30;
@@ -15,13 +16,17 @@ const engine = await Tesseract.createWorker('eng', Tesseract.OEM.LSTM_ONLY, {
   langPath: dirname(language),
   cacheMethod: 'none',
 });
-// Sauvola's local thresholds cope with the uneven light of a photo, where one threshold for all does not.
-await engine.setParameters({ thresholding_method: '2', tessedit_pageseg_mode: Tesseract.PSM.AUTO });
+// Sauvola's local thresholds cope with the uneven light of a photo, and a low factor keeps grey labels.
+await engine.setParameters({
+  thresholding_method: '2',
+  thresholding_kfactor: '0.15',
+  tessedit_pageseg_mode: Tesseract.PSM.AUTO,
+});
 
 type SeenWord = Word & { confidence: number };
 
 async function wordsIn(image: Buffer): Promise<SeenWord[]> {
-  const { data } = await engine.recognize(image, { rotateAuto: true }, { blocks: true, text: false });
+  const { data } = await engine.recognize(image, {}, { blocks: true, text: false });
   const lines = (data.blocks ?? [])
     .flatMap((block) => block.paragraphs)
     .flatMap((paragraph) => paragraph.lines);
@@ -45,17 +50,14 @@ const legibleCount = (words: SeenWord[]) =>
 
 /** The words of a scan or photo. One that reads badly may lie on its side or its head, and is turned. */
 export async function recognise(image: Buffer): Promise<{ text: string; laidOut: string }> {
-  let best = await wordsIn(image);
-  for (const degrees of [90, 270, 180]) {
+  let best: SeenWord[] = [];
+  for (const degrees of await levellingTurns(image)) {
+    const turned = sharp(image).rotate(degrees, { background: 'white' }).greyscale();
+    const words = await wordsIn(await turned.png({ compressionLevel: 1 }).toBuffer());
+    if (legibleCount(words) > legibleCount(best)) best = words;
     if (legibleCount(best) >= Math.max(3, best.length / 5)) break;
-    const turned = await wordsIn(await sharp(image).rotate(degrees).png({ compressionLevel: 1 }).toBuffer());
-    if (legibleCount(turned) > legibleCount(best)) best = turned;
   }
-  // Grass and gravel yield letters too.
-  const words =
-    legibleCount(best) === 0
-      ? []
-      : best.filter((word) => word.confidence >= DOUBTFUL || /\d\d/.test(word.text));
+  const words = best.filter((word) => word.confidence >= DOUBTFUL || /\d\d/.test(word.text));
   return {
     text: words.map((word, index) => word.text + (word.top === words[index + 1]?.top ? ' ' : '\n')).join(''),
     laidOut: layOutWords(words),

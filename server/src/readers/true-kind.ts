@@ -1,5 +1,5 @@
 import { type FileHandle, open } from 'node:fs/promises';
-import { FILE_KIND_NAMES, FILE_KINDS, type FileKind } from '@fleet/core/uploads';
+import { type FileKind, kindByName } from '@fleet/core/uploads';
 import { readAt, rootStreamNames } from './kinds/compound-file';
 import { textKind } from './kinds/text-kind';
 import { packageKind } from './kinds/zip-package';
@@ -15,11 +15,6 @@ const SIGNATURES = {
   // Excel 2 to 4, which old business systems still write.
   xls: /^09(000400|020600|040600)....1000/,
 };
-
-function kindInName(fileName: string): FileKind | undefined {
-  const name = fileName.trim().toLowerCase();
-  return FILE_KIND_NAMES.find((kind) => FILE_KINDS[kind].extensions.some((end) => name.endsWith(`.${end}`)));
-}
 
 /** AVIF and video share HEIC's container, and differ in the brands of its first box. */
 function isHeic(head: Buffer): boolean {
@@ -59,11 +54,11 @@ export async function trueKind(path: string, fileName: string): Promise<FileKind
     const start = head.toString('hex', 0, 8);
     const signed = Object.entries(SIGNATURES).find(([, signature]) => signature.test(start));
     if (signed) return signed[0] as keyof typeof SIGNATURES;
-    if (start === 'd0cf11e0a1b11ae1') return await compoundKind(file, kindInName(fileName));
+    if (start === 'd0cf11e0a1b11ae1') return await compoundKind(file, kindByName(fileName));
     if (start.startsWith('504b0304')) return await packageKind(path);
     if (isHeic(head)) return 'heic';
     if (await isPdfAfterJunk(file, head)) return 'pdf';
-    return textKind(head, kindInName(fileName));
+    return textKind(head, kindByName(fileName));
   } finally {
     await file.close();
   }

@@ -7,6 +7,8 @@ import { labelMentions } from './roles';
 import { findMentions, type Mention, normalise, type Order } from './spellings';
 
 const MAX_OFFERS = 6;
+/** A longer list of dates is a register, and its first rows already fill the offers. */
+const MAX_MENTIONS = 1000;
 
 /**
  * The dates that a text itself calls its expiry and its issue. Tabs or runs of spaces part the columns of a
@@ -14,7 +16,7 @@ const MAX_OFFERS = 6;
  */
 export function findDates(source: string, today: CalendarDate): FoundDates {
   const text = normalise(source.slice(0, MAX_TEXT_CHARS));
-  const mentions = findMentions(text, today);
+  const mentions = findMentions(text, today).slice(0, MAX_MENTIONS);
   const labelled = [...labelMentions(text, mentions)].flatMap(([mention, label]) =>
     label && (mention.readings.dayFirst ?? mention.readings.monthFirst) ? [{ mention, ...label }] : [],
   );

@@ -12,7 +12,7 @@ export const STRENGTH = { certain: 3, likely: 2, hint: 1 };
 
 const raw = String.raw;
 const TESTS = 'test|mot|inspection|examination|exam|calibration|check|review|assessment|medical';
-const DUES = `${TESTS}|renewal|registration|rego|tax|puc|fitness`;
+const DUES = `${TESTS}|renewal|refresher|training|registration|rego|tax|puc|fitness`;
 const UNTIL = raw`un?ti[l1i]l?|till?|to|up ?to|up ?until|thr(?:u|ough)`;
 
 const WORDINGS: [Role, keyof typeof STRENGTH, string[]][] = [
@@ -22,7 +22,7 @@ const WORDINGS: [Role, keyof typeof STRENGTH, string[]][] = [
     [
       raw`e[xk]p[il1]r(?:y|es?|ed|ation|at[l1]on|ing|ey)|exp|expn|expy|expdate|4 ?b`,
       raw`(?:va[l1i][il1]d(?:ity)?|good|effective|in force|in effect|current|covered|insured|licen[cs]ed|registered|certified|taxed|paid|fit)(?: date)? (?:${UNTIL})`,
-      raw`not valid (?:after|beyond)|(?:void|invalid) after|end of (?:validity|cover|term)|lapses|ceases`,
+      raw`not valid (?:after|beyond)|(?:void|invalid) after|end of (?:validity|cover|term)|lapses|ceases|runs? out|(?:runs?|lasts?) (?:until|to)`,
       raw`(?:cover|coverage|policy|insurance|validity|licen[cs]e|permit|lease|contract|term|period|registration) (?:end(?:s|ing)?|to)`,
     ],
   ],
@@ -32,7 +32,7 @@ const WORDINGS: [Role, keyof typeof STRENGTH, string[]][] = [
     [
       raw`(?:${DUES})(?: is)? due(?: by| before)?|next (?:[a-z]+ ){0,2}(?:${DUES})(?: (?:is )?due)?(?: by| before)?|next due|due for (?:${DUES})`,
       raw`re-?(?:test|inspection|certification|calibration|validation)(?: due| by| before)?|renewal|renews|(?:renew(?:ed)?|use|recertify) (?:on or )?(?:by|before)`,
-      raw`end date|date of end|ends|ending|terminat(?:es|ion)|to date|date to`,
+      raw`end date|date of end|ends|ending|terminat(?:es|ion)|continuation date|to date|date to`,
     ],
   ],
   ['expiry', 'hint', [raw`${UNTIL}|end`]],
@@ -41,10 +41,10 @@ const WORDINGS: [Role, keyof typeof STRENGTH, string[]][] = [
     'issue',
     'likely',
     [
-      raw`(?:va[l1i][il1]d(?:ity)?|effective|in force|cover(?:ed)?|insured|licen[cs]ed) (?:from|since)|effective|eff|with effect from|w\.?e\.?f`,
+      raw`(?:va[l1i][il1]d(?:ity)?|effective|in force|cover(?:ed)?|insured|licen[cs]ed) (?:from|since)|effective|eff|not valid before|valid for \w+ (?:days?|months?|years?) from|with effect from|w\.?e\.?f`,
       raw`commenc(?:es?|ed|ing|ement)(?: of insurance for the purposes? of the relevant law)?|inception|start(?:s|ing)?|begin(?:s|ning)?|from date|date from`,
       raw`(?:${TESTS}|completion|certificat(?:e|ion)|training|course) date|date of (?:the |this )?(?:thorough )?(?:${TESTS}|completion|certificat(?:e|ion)|training|course)`,
-      raw`tested|inspected|examined|calibrated|certified|completed|awarded|date certificate signed`,
+      raw`tested|inspected|examined|calibrated|certified|completed|awarded|date certificate signed|date of reg(?:n|istration)|reg(?:n\.?|istration) date`,
     ],
   ],
   ['issue', 'hint', [raw`from|^date|dated`]],

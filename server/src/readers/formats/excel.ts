@@ -20,7 +20,8 @@ const OPTIONS: XLSX.ParsingOptions = {
   dateNF: 'yyyy-mm-dd',
   // The values of a text export stay as written, so that 03/04/2027 is not taken for an American date.
   raw: true,
-  sheetRows: MAX_SHEET_ROWS + 1,
+  // Rows past the limit are read to learn whether the sheet goes on, even after a gap.
+  sheetRows: MAX_SHEET_ROWS * 2,
 };
 
 async function openWorkbook(file: Buffer): Promise<XLSX.WorkBook> {

@@ -29,8 +29,14 @@ export async function toPixels(image: Sharp, side: number): Promise<Pixels> {
 export const toJpeg = (image: Sharp, side: number): Promise<Buffer> =>
   within(image, side).jpeg({ quality: 82 }).toBuffer();
 
+/** Small pictures are enlarged: OCR wants letters some twenty pixels high. */
 export const toScan = (image: Sharp): Promise<Buffer> =>
-  within(image, OCR_SIDE).greyscale().png({ compressionLevel: 1 }).toBuffer();
+  image
+    .resize(OCR_SIDE, OCR_SIDE, { fit: 'inside' })
+    .flatten({ background: 'white' })
+    .greyscale()
+    .png({ compressionLevel: 1 })
+    .toBuffer();
 
 export async function frontImages(page: Pixels): Promise<{ thumbnail: Buffer; firstPage: Buffer }> {
   const [thumbnail, firstPage] = await Promise.all([

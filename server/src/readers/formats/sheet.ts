@@ -69,10 +69,9 @@ export function gridOf(
 
   const grid = rows.map((row) => columns.map((column) => cellOf(data[row]?.[column], options.date1904)));
   for (const range of sheet['!merges'] ?? [])
-    if (range.s.r <= MAX_SHEET_ROWS) merge(grid, rows, columns, range);
-  const cutShort = widths[MAX_SHEET_ROWS]
-    ? true
-    : rows.length < allRows.length || columns.length < allColumns.length;
+    if (range.s.r < widths.length) merge(grid, rows, columns, range);
+  const unread = '!fullref' in sheet && widths.slice(MAX_SHEET_ROWS).some(Boolean);
+  const cutShort = unread || rows.length < allRows.length || columns.length < allColumns.length;
   return { name, rows: grid, cutShort };
 }
 
