@@ -3,6 +3,7 @@ import { dirname } from 'node:path';
 import sharp from 'sharp';
 import Tesseract from 'tesseract.js';
 import { layOutWords, type Word } from './layout';
+import { withoutRules } from './ruled-lines';
 import { levellingTurns } from './skew';
 
 const SURE = 75;
@@ -42,6 +43,16 @@ async function wordsIn(image: Buffer): Promise<SeenWord[]> {
   );
 }
 
+async function levelled(image: Buffer, degrees: number): Promise<Buffer> {
+  const turned = sharp(image).rotate(degrees, { background: 'white' }).greyscale().raw();
+  const {
+    data,
+    info: { width, height },
+  } = await turned.toBuffer({ resolveWithObject: true });
+  const plain = sharp(withoutRules(data, width, height), { raw: { width, height, channels: 1 } });
+  return plain.toColourspace('b-w').png({ compressionLevel: 1 }).toBuffer();
+}
+
 const legibleCount = (words: SeenWord[]) =>
   words.filter(
     (word) =>
@@ -52,8 +63,7 @@ const legibleCount = (words: SeenWord[]) =>
 export async function recognise(image: Buffer): Promise<{ text: string; laidOut: string }> {
   let best: SeenWord[] = [];
   for (const degrees of await levellingTurns(image)) {
-    const turned = sharp(image).rotate(degrees, { background: 'white' }).greyscale();
-    const words = await wordsIn(await turned.png({ compressionLevel: 1 }).toBuffer());
+    const words = await wordsIn(await levelled(image, degrees));
     if (legibleCount(words) > legibleCount(best)) best = words;
     if (legibleCount(best) >= Math.max(3, best.length / 5)) break;
   }

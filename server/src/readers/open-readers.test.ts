@@ -90,6 +90,23 @@ describe('pictures', () => {
     }
   });
 
+  test('a photo of a table with heavy, slanting rules gives its dates', async () => {
+    const rows = [
+      ['Named insured', 'Acme Freight LLC'],
+      ['Policy number', 'CA-99182'],
+      ['Effective date', '03/15/2026'],
+      ['Expiration date', '03/14/2027'],
+    ];
+    const table = rows.flatMap(([label, value], row) => [
+      `1.2 w 50 ${710 - row * 28} 240 28 re 290 ${710 - row * 28} 240 28 re S`,
+      pdfText(label, 58, 122 + row * 28),
+      pdfText(value, 298, 122 + row * 28),
+    ]);
+    const heading = pdfText('Commercial Auto Declarations', 50, 80, { size: 16 });
+    const { content } = await read('pdf', pdfOfPages([['1 0 0.026 1 0 0 cm', heading, ...table]]));
+    expect(await datesIn('jpg', sharp(content.firstPage).blur(1).jpeg().toBuffer())).toEqual(found);
+  });
+
   test('a dim, tilted photo on its side gives its dates, and a preview does not wait for it', async () => {
     const page = sharp(await certificateFile('png', { title: 'Licence', fields })).linear(0.7, 10);
     const photo = await source(

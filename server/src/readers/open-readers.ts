@@ -12,12 +12,18 @@ async function run<Job extends keyof Results>(lane: Pool, task: Task & { job: Jo
 }
 
 /** Starts no process until a file needs one. */
-export function openReaders({ deadlineMs = READ_DEADLINE_MS } = {}): Readers {
+export function openReaders(): Readers {
   const shared = { entry, maxBytes: MAX_READER_BYTES };
   const ocr = { ...shared, size: 1, deadlineMs: OCR_DEADLINE_MS, idleMs: 30_000 };
-  const previews = openPool({ ...shared, size: 3, deadlineMs, idleMs: 300_000, niceness: 5 });
-  const awaitedOcr = openPool({ ...ocr, size: 2, niceness: 10 });
-  const backgroundOcr = openPool({ ...ocr, niceness: 19 });
+  const previews = openPool({
+    ...shared,
+    size: 3,
+    deadlineMs: READ_DEADLINE_MS,
+    idleMs: 300_000,
+    niceness: 5,
+  });
+  const awaitedOcr = openPool({ ...ocr, size: 2, niceness: 8 });
+  const backgroundOcr = openPool({ ...ocr, niceness: 12 });
 
   return {
     warm: (kind) => previews.prime({ job: 'warm', kind } satisfies Task),

@@ -1,4 +1,3 @@
-import { setPriority } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import type { Answer, Outcome } from './pool';
 
@@ -13,12 +12,7 @@ const WATCHDOG = `
 
 /** The child's half of a pool. `work` returns nothing for a task that was sent by `prime`. */
 export function serveTasks<Task>(work: (task: Task) => Promise<unknown> | undefined): void {
-  const [maxBytes = 0, niceness = 0] = process.argv.slice(2).map(Number);
-  try {
-    setPriority(niceness);
-  } catch {
-    // The server itself runs at a lower priority still.
-  }
+  const maxBytes = Number(process.argv[2]);
   const workerData = { parent: process.ppid, maxBytes };
   new Worker(WATCHDOG, { eval: true, execArgv: [], workerData });
 

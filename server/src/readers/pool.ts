@@ -1,5 +1,6 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
+import { setPriority } from 'node:os';
 import pLimit from 'p-limit';
 
 export interface PoolOptions {
@@ -35,6 +36,15 @@ interface Child {
   idleTimer?: NodeJS.Timeout;
 }
 
+/** Called at once: on Linux each thread has its own priority, and inherits it when it starts. */
+function lowerPriority({ pid }: ChildProcess, niceness: number): void {
+  try {
+    if (pid) setPriority(pid, niceness);
+  } catch {
+    // The server itself runs at a lower priority still.
+  }
+}
+
 /** Child processes that each take one task at a time. They start on demand and end when idle. */
 export function openPool({ entry, size, deadlineMs, idleMs, maxBytes, niceness }: PoolOptions): Pool {
   const limit = pLimit(size);
@@ -44,13 +54,14 @@ export function openPool({ entry, size, deadlineMs, idleMs, maxBytes, niceness }
   let closed = false;
 
   function start(): Child {
-    const process = fork(entry, [String(maxBytes), String(niceness)], {
+    const process = fork(entry, [String(maxBytes)], {
       execArgv: entry.pathname.endsWith('.ts') ? ['--import', 'tsx'] : [],
       // A reader parses what strangers wrote, so it is told none of the server's secrets.
       env: { TZ: 'UTC', MALLOC_ARENA_MAX: '2' },
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
     });
+    lowerPriority(process, niceness);
     const ended = new Promise((resolve) => process.on('exit', resolve).on('error', resolve));
     const started = new Promise<void>((resolve, reject) => {
       process.once('message', () => resolve());

@@ -1,11 +1,14 @@
 import { readFile } from 'node:fs/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { CalendarDate } from '@fleet/core/calendar';
 import type { FileKind } from '@fleet/core/uploads';
 import { findDates } from './dates/find-dates';
 import { type Format, Locked } from './formats/format';
-import { MAX_OCR_PAGES, MAX_OCR_PAGES_FOR_DATES, MAX_TEXT_CHARS } from './limits';
+import { MAX_OCR_PAGES, MAX_OCR_PAGES_FOR_DATES, MAX_TEXT_CHARS, OCR_DEADLINE_MS } from './limits';
 import { serveTasks } from './pool-child';
 import type { Reply, Results, Task } from './tasks';
+
+const QUIET_MS = 150;
 
 // The entry of the child process. Each decoder loads when first needed, since they are large.
 const FORMATS: Record<FileKind, () => Promise<{ format: Format }>> = {
@@ -29,10 +32,12 @@ const tidy = (text: string) =>
 
 async function* recognisedPages(format: Format, file: Buffer, most: number) {
   const { recognise } = await import('./ocr');
+  // Stopping early keeps the pages read so far, which the deadline would lose.
+  const lastStart = Date.now() + OCR_DEADLINE_MS / 2;
   let count = 0;
   for await (const scan of format.scans?.(file) ?? []) {
     yield recognise(scan);
-    if (++count === most) return;
+    if (++count === most || Date.now() > lastStart) return;
   }
 }
 
@@ -70,13 +75,32 @@ async function work(task: Exclude<Task, { job: 'warm' }>): Promise<Results[keyof
   }
 }
 
-function lockedOrThrow(error: unknown): Reply<never> {
-  if (error instanceof Locked) return { state: 'locked' };
-  throw error;
+const unloaded = Object.values(FORMATS);
+let tasksInHand = 0;
+
+/** One upload is usually followed by others, so quiet moments go to loading the other decoders. */
+async function loadTheRest(): Promise<void> {
+  for (let load; (load = unloaded.shift());) {
+    do await sleep(QUIET_MS);
+    while (tasksInHand > 0);
+    await load();
+  }
+}
+
+async function reply(task: Exclude<Task, { job: 'warm' }>): Promise<Reply<Results[keyof Results]>> {
+  tasksInHand++;
+  try {
+    return { state: 'ready', ...(await work(task)) };
+  } catch (error) {
+    if (error instanceof Locked) return { state: 'locked' };
+    throw error;
+  } finally {
+    tasksInHand--;
+  }
 }
 
 serveTasks((task: Task) => {
-  if (task.job !== 'warm') return work(task).then((result) => ({ state: 'ready', ...result }), lockedOrThrow);
-  void FORMATS[task.kind ?? 'pdf']();
+  if (task.job !== 'warm') return reply(task);
+  void FORMATS[task.kind ?? 'pdf']().then(loadTheRest);
   return undefined;
 });

@@ -115,7 +115,8 @@ export function labelMentions(text: string, mentions: Mention[]): Map<Mention, L
     return between.length < 400 && start?.role === 'issue' && end?.role === 'expiry' && !isClear(end);
   }
 
-  const aboutValidity = ABOUT_VALIDITY.test(text);
+  const aboutValidity = ({ start }: Mention) =>
+    ABOUT_VALIDITY.test(text.slice(Math.max(0, start - 800), start + 200));
   let previous: Mention | undefined;
   for (const [mention, cell] of homes) {
     labels.set(mention, labelFor(mention, cell));
@@ -125,7 +126,7 @@ export function labelMentions(text: string, mentions: Mention[]): Map<Mention, L
         REACH.sentence,
       );
       const opening = isClear(labels.get(previous)) ? labels.get(previous) : (lead ?? labels.get(previous));
-      const unrelated = opening?.role === 'other' || (!isClear(opening) && !aboutValidity);
+      const unrelated = opening?.role === 'other' || (!isClear(opening) && !aboutValidity(mention));
       const strength = isClear(opening) ? STRENGTH.certain : STRENGTH.likely;
       labels.set(previous, unrelated ? undefined : { role: 'issue', strength: STRENGTH.likely });
       labels.set(mention, unrelated ? undefined : { role: 'expiry', strength });
