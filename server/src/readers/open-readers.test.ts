@@ -140,6 +140,16 @@ describe('Word', () => {
     },
   );
 
+  test('lines with tabs become a table, unless they are a list', async () => {
+    const { content } = await read(
+      'doc',
+      String.raw`{\rtf1 1.\tab One\par 2.\tab Two\par a\cell b\cell\row c\cell d\cell\row}`,
+    );
+    expect(content.html).toBe(
+      '<p>1. One</p><p>2. Two</p><table><tr><td>a</td><td>b</td></tr><tr><td>c</td><td>d</td></tr></table>',
+    );
+  });
+
   test('RTF is read in its code pages, without its hidden groups', async () => {
     const rtf = String.raw`{\rtf1\ansicpg1252{\fonttbl{\f1\fcharset204 Arial;}}{\*\generator X;}\'80 5 {\f1\'e4\'e0} \u8364?!\par end}`;
     expect((await read('doc', rtf)).text).toBe('€ 5 да €!\nend');
@@ -181,6 +191,13 @@ describe('Excel', () => {
     const file = workbook({ Dates: sheet(rows) }, { WBProps: { date1904: true } });
     expect((await read('xlsx', file)).text).toContain('03/04/27');
     expect((await datesIn('xlsx', file)).expiryDates).toEqual(['2027-04-03']);
+  });
+
+  test("Excel's regional date formats read the same in every country", async () => {
+    const cells = ['m/d/yy', 'm/d/yy h:mm'].map((z) => ({ t: 'n', v: 46480.5, z }));
+    expect((await read('xlsx', workbook({ Dates: sheet([cells]) }))).text).toBe(
+      '2027-04-03\t2027-04-03 12:00',
+    );
   });
 
   test('a long sheet says that it is cut short, also when a blank row lies at the cut', async () => {

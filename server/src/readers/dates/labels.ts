@@ -11,8 +11,9 @@ export interface Label {
 export const STRENGTH = { certain: 3, likely: 2, hint: 1 };
 
 const raw = String.raw;
-const TESTS = 'test|mot|inspection|examination|exam|calibration|check|review|assessment|medical';
+const TESTS = 'test|mot|service|inspection|examination|exam|calibration|check|review|assessment|medical';
 const DUES = `${TESTS}|renewal|refresher|training|registration|rego|tax|puc|fitness`;
+const DATE_OF = '(?<!(?:expiry|expiration|renewal|due|end) )date of';
 const UNTIL = raw`un?ti[l1i]l?|till?|to|up ?to|up ?until|thr(?:u|ough)`;
 
 const WORDINGS: [Role, keyof typeof STRENGTH, string[]][] = [
@@ -41,10 +42,10 @@ const WORDINGS: [Role, keyof typeof STRENGTH, string[]][] = [
     'issue',
     'likely',
     [
-      raw`(?:va[l1i][il1]d(?:ity)?|effective|in force|cover(?:ed)?|insured|licen[cs]ed) (?:from|since)|effective|eff|not valid before|valid for \w+ (?:days?|months?|years?) from|with effect from|w\.?e\.?f`,
+      raw`(?:va[l1i][il1]d(?:ity)?|effective|in force|cover(?:ed)?|insured|licen[cs]ed) (?:from|since)|effective|eff|not valid before|valid for \w+ (?:days?|months?|years?) from|with effect from|takes effect|w\.?e\.?f`,
       raw`commenc(?:es?|ed|ing|ement)(?: of insurance for the purposes? of the relevant law)?|inception|start(?:s|ing)?|begin(?:s|ning)?|from date|date from`,
-      raw`(?:${TESTS}|completion|certificat(?:e|ion)|training|course) date|date of (?:the |this )?(?:thorough )?(?:${TESTS}|completion|certificat(?:e|ion)|training|course)`,
-      raw`tested|inspected|examined|calibrated|certified|completed|awarded|date certificate signed|date of reg(?:n|istration)|reg(?:n\.?|istration) date`,
+      raw`(?:${TESTS}|completion|certificat(?:e|ion)|training|course) date|${DATE_OF} (?:the |this )?(?:thorough )?(?:${TESTS}|completion|certificat(?:e|ion)|training|course)`,
+      raw`tested|serviced|inspected|examined|calibrated|certified|completed|awarded|date certificate signed|${DATE_OF} reg(?:n|istration)|reg(?:n\.?|istration) date`,
     ],
   ],
   ['issue', 'hint', [raw`from|^date|dated`]],
@@ -68,7 +69,10 @@ const WORDINGS: [Role, keyof typeof STRENGTH, string[]][] = [
 
 /** Before a label, these say that it is the date of something else: an older paper, a quote, a bank card. */
 const OF_SOMETHING_ELSE = new RegExp(
-  raw`\b(?:previous(?:ly)?|prior|old|last|original(?:ly)?|first|quot(?:e|ation)|offer|discount|voucher|invoice|statement|billing|payment|premium|credit card|debit card|card ending|mastercard|omb|commission|form approved)\b(?: \S+){0,3} ?$`,
+  [
+    raw`\b(?:previous(?:ly)?|prior|quot(?:e|ation)|offer|voucher|invoice|billing|credit card|debit card|card ending|omb)\b(?: \S+){0,3} ?$`,
+    raw`\b(?:old|last|original(?:ly)?|first|discount|statement|payment|premium|commission) (?:policy |date )?$`,
+  ].join('|'),
 );
 
 const RULES = WORDINGS.map(([role, strength, wordings]) => ({

@@ -49,8 +49,9 @@ export function labelMentions(text: string, mentions: Mention[]): Map<Mention, L
     const row = line.cells.flatMap((cell) => cell.mentions);
     const above = neighbour(line, 'above');
     if (row.length < 2 || !above || line.tabbed || hasDates(above)) return undefined;
-    const named = above.cells.flatMap((cell) => labelsIn(cell.text)).filter((label) => isClear(label));
-    return named.length === row.length ? named[row.indexOf(mention)] : undefined;
+    const named = above.cells.flatMap((cell) => labelsIn(cell.text));
+    const fitting = [named.filter(isClear), named].find(({ length }) => length === row.length);
+    return fitting?.some(isClear) ? fitting[row.indexOf(mention)] : undefined;
   }
 
   function heading(cell: Cell): Label | undefined {

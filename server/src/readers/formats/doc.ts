@@ -46,11 +46,17 @@ async function textOfWord(file: Buffer): Promise<string> {
   ].join('\n');
 }
 
+/** A bullet or an item's number, with the tab that makes its line look like a table's row. */
+const LIST_MARK = /^ *([^\p{L}\d\s]|\w{1,3}[.)])\t(?!.*\t)/gmu;
+
 /** Paragraphs, with each run of lines that hold tabs set as a table. */
 function htmlOfText(text: string): string {
   const row = (line: string) =>
     `<tr><td>${line.trimEnd().split('\t').map(escapeHtml).join('</td><td>')}</td></tr>`;
-  const lines = text.split('\n').filter((line) => line.trim());
+  const lines = text
+    .replace(LIST_MARK, '$1 ')
+    .split('\n')
+    .filter((line) => line.trim());
   const isRow = (index: number) => lines[index]?.trim().includes('\t');
   return lines
     .map((line, index) => {

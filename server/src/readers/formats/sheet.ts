@@ -35,7 +35,10 @@ function dateOf({ t: type, v: value, z: format }: CellObject, date1904: boolean)
 
 function cellOf(source: CellObject | undefined, date1904: boolean): Cell {
   const date = source && dateOf(source, date1904);
-  const shown = (source?.w ?? date ?? String(source?.v ?? '')).trim();
+  // Like the default date format, this one follows each viewer's region in Excel.
+  const regional =
+    date && source.z === 'm/d/yy h:mm' ? `${date} ${source.w?.split(' ')[1] ?? ''}` : undefined;
+  const shown = (regional ?? source?.w ?? date ?? String(source?.v ?? '')).trim();
   return { shown, isNumber: source?.t === 'n', date, rowSpan: 1, columnSpan: 1, covered: false };
 }
 
