@@ -64,7 +64,8 @@ export function workersFor(
           if (!next) return;
           const { leasedUntil, ...file } = next;
           if (leasedUntil > Date.now()) {
-            afterLease = setTimeout(() => scheduler.wake(name), LEASE_MS).unref();
+            const wait = Math.min(leasedUntil - Date.now(), LEASE_MS);
+            afterLease = setTimeout(() => scheduler.wake(name), wait).unref();
             return;
           }
           const claim = await extendLease(db, file.id, task)

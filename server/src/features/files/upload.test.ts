@@ -12,6 +12,7 @@ vi.mock('../../readers/open-readers', () => ({ openReaders: () => ({ warm() {}, 
 // Previews have tests of their own. Here they would only put copies in the staging folder.
 const server = serverForFile((services) => ({
   ...services,
+  log: services.log.child({}, { level: 'silent' }),
   scheduler: { ...services.scheduler, add() {} },
 }));
 
