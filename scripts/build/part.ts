@@ -16,7 +16,10 @@ export interface Part {
 const NOT_SOURCE = /^(\..*|node_modules|dist|android|ios|test)$|\.test\.tsx?$/;
 
 async function* sourceFiles(path: string): AsyncIterable<string> {
-  if ((await stat(inProject(path))).isFile()) return yield path;
+  if ((await stat(inProject(path))).isFile()) {
+    yield path;
+    return;
+  }
   for (const name of (await readdir(inProject(path))).sort()) {
     if (!NOT_SOURCE.test(name)) yield* sourceFiles(join(path, name));
   }

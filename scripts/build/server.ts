@@ -1,5 +1,4 @@
 import { build } from 'esbuild';
-import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { inProject, projectRoot } from '../lib/project';
 import type { Part } from './part';
@@ -13,10 +12,9 @@ export const serverPart: Part = {
     for (const name of await readdir(inProject('dist'))) {
       if (name.endsWith('.js')) await rm(inProject('dist', name));
     }
-    const reader = 'server/src/readers/reader.ts';
     await build({
       absWorkingDir: projectRoot,
-      entryPoints: { cli: 'server/src/cli.ts', ...(existsSync(inProject(reader)) && { reader }) },
+      entryPoints: { cli: 'server/src/cli.ts', reader: 'server/src/readers/reader.ts' },
       outdir: 'dist',
       bundle: true,
       // Keeps what the server imports on demand, such as the PostgreSQL driver, out of its start-up.

@@ -6,6 +6,29 @@ const urlWith = (protocol: RegExp, example: string) =>
   z.url({ protocol, error: `must be a URL such as ${example}` }).optional();
 const PORT_MESSAGE = 'must be a number from 0 to 65535';
 
+const proxyAddress = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'uniquelocal']),
+]);
+const listOfProxies = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((entry) => proxyAddress.safeParse(entry.trim()).success),
+    "must list the proxies' addresses, such as 127.0.0.1 or 10.0.0.0/8",
+  );
+
+/** An address that others are made from by adding to its path. */
+const baseUrl = (example: string) =>
+  urlWith(/^https?$/, example).refine(
+    (url) => !url || !/[?#]|\/\/[^/]*@/.test(url),
+    `must have no user, query or fragment, as in ${example}`,
+  );
+
+const withoutEndSlash = (url: string) => new URL(url).href.replace(/\/+$/, '');
+
 const settings = z.object({
   FLEET_HOST: z.string().default('127.0.0.1'),
   FLEET_PORT: z.coerce
@@ -14,10 +37,10 @@ const settings = z.object({
     .min(0, PORT_MESSAGE)
     .max(65535, PORT_MESSAGE)
     .default(4000),
-  FLEET_PUBLIC_URL: urlWith(/^https?$/, 'https://fleet.example.com'),
+  FLEET_PUBLIC_URL: baseUrl('https://fleet.example.com'),
   FLEET_DATA_DIR: z.string().default('./data'),
   FLEET_DATABASE_URL: urlWith(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
-  FLEET_S3_URL: urlWith(/^https?$/, 'https://s3.example.com/bucket'),
+  FLEET_S3_URL: baseUrl('https://s3.example.com/bucket'),
   FLEET_S3_REGION: z.string().default('us-east-1'),
   FLEET_S3_KEY: z.string().optional(),
   FLEET_S3_SECRET: z.string().optional(),
@@ -26,10 +49,11 @@ const settings = z.object({
   FLEET_CHAT_WEBHOOK_URL: urlWith(/^https?$/, 'https://chat-gateway.example.com/hook'),
   FLEET_CHAT_WEBHOOK_SECRET: z.string().optional(),
   FLEET_SIGNUP: z.enum(['link', 'open'], 'must be link or open').default('link'),
-  FLEET_TRUST_PROXY: z.string().optional(),
+  FLEET_TRUST_PROXY: listOfProxies.optional(),
   FLEET_LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'], 'must be silent, error, warn or info')
-    .default('info'),
+    // At a terminal, a line for each request would bury the printed links.
+    .default(process.stdout.isTTY ? 'warn' : 'info'),
 });
 
 export interface Config {
@@ -68,12 +92,12 @@ export function readConfig(environment: NodeJS.ProcessEnv = process.env, chosenP
   return {
     host: env.FLEET_HOST,
     port,
-    publicUrl: (env.FLEET_PUBLIC_URL ?? `http://localhost:${port}`).replace(/\/+$/, ''),
+    publicUrl: withoutEndSlash(env.FLEET_PUBLIC_URL ?? `http://localhost:${port}`),
     dataDir: resolve(env.FLEET_DATA_DIR),
     databaseUrl: env.FLEET_DATABASE_URL,
     s3: env.FLEET_S3_URL
       ? {
-          url: env.FLEET_S3_URL,
+          url: withoutEndSlash(env.FLEET_S3_URL),
           region: env.FLEET_S3_REGION,
           key: neededBy('FLEET_S3_URL', 'FLEET_S3_KEY'),
           secret: neededBy('FLEET_S3_URL', 'FLEET_S3_SECRET'),

@@ -40,7 +40,9 @@ export async function listen(
   const greeting = await greet(services);
   release();
   const address = await server.listen({ host, port }).catch((error: Error) => cannotListen(config, error));
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+  // A terminal and npm each pass on one Ctrl-C, so a repeated signal must not cut the shutdown short.
+  let closing: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (closing ??= server.close()));
   console.log(
     [`Fleet Document Management is running at ${publicUrl}`, ...greeting, `Listening on ${address}`].join(
       '\n',

@@ -9,7 +9,15 @@ export function openPostgres(url: string, log: Logger): Db {
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    application_name: 'fleet-docs',
+    connectionTimeoutMillis: 10_000,
+    // Without it, a query to a host that has vanished would wait for ever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  });
   // Unheard, a lost connection would end the process. The query that was using it fails by itself.
   pool.on('connect', (client) => client.on('error', () => undefined));
   pool.on('error', (error) => log.warn({ reason: error.message }, 'lost an idle database connection'));

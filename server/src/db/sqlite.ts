@@ -23,11 +23,28 @@ class TransactionalDdlAdapter extends SqliteAdapter {
   }
 }
 
+const LOCK_WAIT_MS = 30_000;
+
+// This one statement does not wait for a lock, and processes that start together on a new file race for it.
+function switchToWal(file: Database.Database): void {
+  const deadline = Date.now() + LOCK_WAIT_MS;
+  for (;;) {
+    try {
+      return void file.pragma('journal_mode = WAL');
+    } catch (error) {
+      const isBusy = error instanceof Database.SqliteError && error.code.startsWith('SQLITE_BUSY');
+      if (!isBusy || Date.now() > deadline) throw error;
+    }
+  }
+}
+
 export function openSqlite(path: string): Db {
-  const file = new Database(path, { timeout: 30_000 });
-  file.pragma('journal_mode = WAL');
+  const file = new Database(path, { timeout: LOCK_WAIT_MS });
+  switchToWal(file);
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
+  // Erased text, such as a sent message's link, leaves its page too.
+  file.pragma('secure_delete = FAST');
 
   // Kysely prepares on every call, which costs more than most of our queries do.
   const statements = new LRUCache<string, Database.Statement>({

@@ -1,6 +1,8 @@
+import { setMaxListeners } from 'node:events';
 import type { Logger } from 'pino';
 
 const EVERY_MINUTE_MS = 60_000;
+const AFTER_FAILURE_MS = 5_000;
 
 /** Background work. Its state lives in the database, so any process may run it, at any time. */
 export interface Job {
@@ -19,6 +21,8 @@ export interface Scheduler {
   settle(...names: string[]): Promise<void>;
   /** The jobs whose latest run threw. */
   failing(): string[];
+  /** Aborts when the server begins to shut down. A request that is only waiting should then answer. */
+  stopping: AbortSignal;
   stop(): Promise<void>;
 }
 
@@ -27,12 +31,14 @@ interface Slot {
   running?: Promise<void>;
   wanted: boolean;
   failed: boolean;
+  retry?: NodeJS.Timeout;
 }
 
 /** Jobs run beside each other, and a job never beside itself: a wake during a run earns one more run. */
 export function createScheduler(log: Logger): Scheduler {
   const slots = new Map<string, Slot>();
   const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
   let timer: NodeJS.Timeout | undefined;
 
   async function drain(slot: Slot): Promise<void> {
@@ -46,6 +52,9 @@ export function createScheduler(log: Logger): Scheduler {
       } catch (error) {
         slot.failed = true;
         log.error({ err: error, job: slot.job.name }, 'job failed');
+        // An outage of a few seconds should not hold reminders, or the health check, for a whole minute.
+        clearTimeout(slot.retry);
+        if (timer) slot.retry = setTimeout(() => void run(slot.job.name), AFTER_FAILURE_MS).unref();
       }
     }
     slot.running = undefined;
@@ -73,6 +82,7 @@ export function createScheduler(log: Logger): Scheduler {
     wake: (name) => void run(name),
     settle,
     failing: () => [...slots.values()].filter((slot) => slot.failed).map((slot) => slot.job.name),
+    stopping: stopping.signal,
     async stop() {
       clearInterval(timer);
       stopping.abort();

@@ -1,22 +1,45 @@
+import { MAX_FILE_BYTES } from '@fleet/core/uploads';
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, opendir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import {
+  access,
+  constants,
+  mkdir,
+  open,
+  opendir,
+  rename,
+  rm,
+  stat,
+  statfs,
+  writeFile,
+} from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { FileStore, StoredObject } from './file-store';
+import type { Readable } from 'node:stream';
+import { type ByteRange, type FileStore, type StoredObject, StoreError } from './file-store';
 
 function nullIfAbsent(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
   throw error;
 }
 
-async function sync(path: string): Promise<void> {
+/** Waits until a file's bytes, or a folder's entries, are on the disk itself. */
+export async function sync(path: string): Promise<void> {
   const handle = await open(path, 'r');
   await handle.sync().finally(() => handle.close());
 }
 
+export async function readIfPresent(path: string, range?: ByteRange): Promise<Readable | null> {
+  const handle = await open(path).catch(nullIfAbsent);
+  return handle?.createReadStream(range) ?? null;
+}
+
+export async function privateFolder(path: string): Promise<string> {
+  if (await mkdir(path, { recursive: true, mode: 0o700 })) await sync(dirname(path));
+  return path;
+}
+
 export async function openDiskStore(dataDir: string): Promise<FileStore> {
-  const root = join(dataDir, 'files');
-  const stagingDir = join(dataDir, 'staging');
-  for (const folder of [root, stagingDir]) await mkdir(folder, { recursive: true, mode: 0o700 });
+  const root = await privateFolder(join(dataDir, 'files'));
+  const stagingDir = await privateFolder(join(dataDir, 'staging'));
 
   async function* list(folder: string): AsyncIterable<StoredObject> {
     for await (const entry of (await opendir(join(root, folder)).catch(nullIfAbsent)) ?? []) {
@@ -40,14 +63,24 @@ export async function openDiskStore(dataDir: string): Promise<FileStore> {
     async cache(key, bytes) {
       const path = join(root, key);
       const staged = join(stagingDir, randomUUID());
-      await Promise.all([writeFile(staged, bytes), mkdir(dirname(path), { recursive: true })]);
-      await rename(staged, path);
+      await mkdir(dirname(path), { recursive: true });
+      try {
+        await writeFile(staged, bytes);
+        await rename(staged, path);
+      } catch (error) {
+        await rm(staged, { force: true });
+        throw error;
+      }
     },
-    async read(key, range) {
-      const handle = await open(join(root, key)).catch(nullIfAbsent);
-      return handle?.createReadStream(range) ?? null;
-    },
+    read: (key, range) => readIfPresent(join(root, key), range),
     remove: (key) => rm(join(root, key), { force: true }),
     list,
+    pathOf: (key) => join(root, key),
+    async check() {
+      await Promise.all([root, stagingDir].map((folder) => access(folder, constants.W_OK)));
+      const { bavail, bsize } = await statfs(root);
+      if (bavail * bsize < MAX_FILE_BYTES)
+        throw new StoreError('The disk has no room for an upload', 'ENOSPC');
+    },
   };
 }

@@ -11,6 +11,16 @@ export interface StoredObject {
   storedAt: Date;
 }
 
+/** The store is out of reach or has refused. With the code `ENOSPC`, it is full. */
+export class StoreError extends Error {
+  constructor(
+    message: string,
+    readonly code: 'ENOSPC' | 'STORE_UNAVAILABLE' = 'STORE_UNAVAILABLE',
+  ) {
+    super(message);
+  }
+}
+
 /** Where bytes are kept. Keys are the server's own, with `/` between parts, and never hold a user's text. */
 export interface FileStore {
   /** A local folder in which to write a file before `adopt`. */
@@ -25,5 +35,9 @@ export interface FileStore {
   remove(key: string): Promise<void>;
   /** Every object under a folder, which is a key's prefix ending in `/`. */
   list(folder: string): AsyncIterable<StoredObject>;
+  /** Where an object lies, if the store is the local disk. It saves copying a large file in order to read it. */
+  pathOf?(key: string): string;
+  /** Rejects, with the reason, when the store cannot take an upload. */
+  check(): Promise<void>;
   close?(): Promise<void>;
 }

@@ -27,6 +27,7 @@ export async function openMemoryStore(): Promise<FileStore> {
     async *list(folder) {
       for (const [key, { storedAt }] of objects) if (key.startsWith(folder)) yield { key, storedAt };
     },
+    check: async () => undefined,
     close: () => rm(stagingDir, { recursive: true, force: true }),
   };
 }

@@ -9,6 +9,7 @@ export const operationsDdl: Ddl = {
       "createdAt" TEXT NOT NULL,
       PRIMARY KEY ("userId", "requestKey")
     )`,
+    `CREATE INDEX idempotent_replies_by_age ON idempotent_replies ("createdAt")`,
     `CREATE TABLE backup_holds (id TEXT PRIMARY KEY, "expiresAt" TEXT NOT NULL)`,
   ],
 };
