@@ -12,6 +12,7 @@ const { askFrom, invite, roleId, signIn } = accountSteps(server);
 const PUBLIC = [
   'GET /auth/options',
   'GET /devices/:id',
+  'GET /health',
   'POST /auth/accept-invite',
   'POST /auth/forgot-password',
   'POST /auth/link',
