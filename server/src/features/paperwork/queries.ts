@@ -1,17 +1,8 @@
-import type { HolderKind } from '@fleet/core/contract/holders';
 import type { Db } from '../../db/schema';
-
-export const findHolder = (db: Db, orgId: string, kind: HolderKind, id: string) =>
-  db
-    .selectFrom('holders')
-    .select(['id', 'orgId', 'name'])
-    .where('orgId', '=', orgId)
-    .where('kind', '=', kind)
-    .where('id', '=', id)
-    .executeTakeFirst();
+import type { HolderRow } from '../../db/tables/fleet';
 
 /** A row for each file, and one for each document that has none. Current ones first, by expiry date. */
-export const papersOf = (db: Db, holder: { id: string; orgId: string }, withHistory: boolean) =>
+export const papersOf = (db: Db, holder: HolderRow, withHistory: boolean) =>
   db
     .selectFrom('links')
     .innerJoin('documents', (join) =>
