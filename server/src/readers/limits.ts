@@ -26,7 +26,6 @@ export const MAX_OCR_PAGES_FOR_DATES = 3;
 /** Longest sides, in pixels. */
 export const THUMBNAIL_SIDE = 320;
 export const PAGE_SIDE = 2000;
-export const PICTURE_SIDE = 2400;
 export const OCR_SIDE = 2200;
 export const ILLUSTRATION_SIDE = 1400;
 /** Smaller than this, a picture holds no legible words. */

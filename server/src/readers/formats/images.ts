@@ -19,7 +19,9 @@ export const openImage = (file: Buffer): Sharp =>
 export const fromPixels = ({ data, ...raw }: Pixels): Sharp => sharp(data, { raw });
 
 const within = (image: Sharp, side: number) =>
-  image.resize(side, side, { fit: 'inside', withoutEnlargement: true }).flatten({ background: 'white' });
+  image
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
+    .flatten({ background: 'white' });
 
 export async function toPixels(image: Sharp, side: number): Promise<Pixels> {
   const { data, info } = await within(image, side).raw().toBuffer({ resolveWithObject: true });
@@ -27,7 +29,7 @@ export async function toPixels(image: Sharp, side: number): Promise<Pixels> {
 }
 
 export const toJpeg = (image: Sharp, side: number): Promise<Buffer> =>
-  within(image, side).jpeg({ quality: 82 }).toBuffer();
+  within(image, side).jpeg({ quality: 82, optimiseCoding: false }).toBuffer();
 
 /** Small pictures are enlarged: OCR wants letters some twenty pixels high. */
 export const toScan = (image: Sharp): Promise<Buffer> =>

@@ -1,5 +1,5 @@
 import type { Sharp } from 'sharp';
-import { MIN_OCR_SIDE, PICTURE_SIDE } from '../limits';
+import { MIN_OCR_SIDE, PAGE_SIDE } from '../limits';
 import type { PageSize } from '../reading';
 import type { Format } from './format';
 import { frontImages, openImage, toJpeg, toPixels, toScan } from './images';
@@ -12,11 +12,11 @@ export interface Decoded {
 export const pictureFormat = (decode: (file: Buffer) => Promise<Decoded>): Format => ({
   async read(file) {
     const { image, size } = await decode(file);
-    const images = await frontImages(await toPixels(image, PICTURE_SIDE));
+    const images = await frontImages(await toPixels(image, PAGE_SIDE));
     const wantsOcr = Math.max(size.width, size.height) >= MIN_OCR_SIDE;
     return { content: { form: 'pages', pages: [size], ...images }, text: '', wantsOcr };
   },
-  drawPage: async (file, page) => (page === 1 ? toJpeg((await decode(file)).image, PICTURE_SIDE) : null),
+  drawPage: async (file, page) => (page === 1 ? toJpeg((await decode(file)).image, PAGE_SIDE) : null),
   layOut: async () => ({ text: '', wantsOcr: true }),
   async *scans(file) {
     yield toScan((await decode(file)).image);
