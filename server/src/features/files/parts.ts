@@ -1,6 +1,6 @@
 import type { Readable } from 'node:stream';
 import pLimit from 'p-limit';
-import type { Content } from '../../readers/reading';
+import type { Reading } from '../../readers/reading';
 import { notFound, Refusal } from '../../refusal';
 import type { FileServices } from './file-services';
 import { partKey, THUMBNAIL_PART } from './keys';
@@ -11,7 +11,9 @@ import { withSource } from './staging';
 type Parts = Map<number, Uint8Array>;
 
 /** The parts that one reading gives. A PDF's later pages are drawn when they are first asked for. */
-export function partsOf(content: Content): Parts {
+export function partsOf(reading: Reading): Parts {
+  if (reading.state !== 'ready') return new Map();
+  const { content } = reading;
   if (content.form === 'pages')
     return new Map([
       [THUMBNAIL_PART, content.thumbnail],
@@ -54,8 +56,7 @@ export function partOpener(services: FileServices): OpenPart {
         const image = await readers.drawPage(source, page);
         return new Map(image ? [[page, image]] : []);
       }
-      const reading = await readers.read(source);
-      return reading.state === 'ready' ? partsOf(reading.content) : new Map();
+      return partsOf(await readers.read(source));
     });
     await cacheParts(services, file, parts);
     return parts;

@@ -55,7 +55,7 @@ async function makePreview(services: FileServices, file: FileRow): Promise<void>
       if (ready?.wantsOcr)
         await trx.insertInto('file_tasks').values({ fileId, task: 'ocr', leasedUntil: 0 }).execute();
     });
-  await cacheParts(services, file, ready ? partsOf(ready.content) : new Map(), commit);
+  await cacheParts(services, file, partsOf(reading), commit);
   if (ready?.wantsOcr) wakeWorkers(scheduler, 'ocr');
 }
 

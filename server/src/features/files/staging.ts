@@ -44,6 +44,7 @@ export async function withSource<Result>(
   { kind, storageKey }: FileRow,
   use: (source: Source) => Promise<Result>,
 ): Promise<Result> {
+  if (store.pathOf) return use({ kind, path: store.pathOf(storageKey) });
   return withStagingPath(store, async (path) => {
     const bytes = await store.read(storageKey);
     // With no original there is no file at the path, and the reader reports that like any other fault.
