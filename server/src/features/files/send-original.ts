@@ -2,7 +2,7 @@ import type { DocumentFile } from '@fleet/core/contract/files';
 import { downloadName, FILE_KINDS } from '@fleet/core/uploads';
 import contentDisposition from 'content-disposition';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import parseRange from 'range-parser';
 import type { ByteRange, FileStore } from '../../drivers/store/file-store';
 import { Refusal } from '../../refusal';
@@ -34,8 +34,10 @@ export async function openOriginal(
   const etag = `"${file.sha256}"`;
   const range = wantedRange(request, file.sizeBytes, etag);
   if (range === 'unsatisfiable') {
-    void reply.header('content-range', `bytes */${file.sizeBytes}`);
-    throw new Refusal(416, 'bad_range', 'This range lies outside the file');
+    // Thrown, this refusal would lose the header that gives the file's size.
+    const { status, details } = new Refusal(416, 'bad_range', 'This range lies outside the file');
+    void reply.code(status).type('application/json').header('content-range', `bytes */${file.sizeBytes}`);
+    return Readable.from(JSON.stringify({ error: details }));
   }
   const bytes = await store.read(file.storageKey, range);
   if (!bytes) throw new Refusal(404, 'bytes_missing', `${file.fileName} is not in the server's storage`);

@@ -15,8 +15,8 @@ async function htmlOf(openPart: OpenPart, file: PreviewedFile, part: number): Pr
 
 function send(reply: FastifyReply, type: string, body: unknown): FastifyReply {
   // The app shows these in a sandboxed frame, which counts as another origin.
-  reply.raw.removeHeader('x-frame-options');
   return reply
+    .removeHeader('x-frame-options')
     .type(type)
     .headers({
       'cache-control': 'private, max-age=1800',
