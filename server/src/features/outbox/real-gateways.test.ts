@@ -102,6 +102,19 @@ describe('email', () => {
     expect(await byMail(`smtp://fleet:p%40ss%20word@${host}`)).toMatchObject(failedWith(/certificate/));
   });
 
+  test('the address can demand TLS, and can limit the connections', async () => {
+    let connections = 0;
+    const { host, received } = await mailServer({
+      disabledCommands: ['STARTTLS'],
+      onConnect: (_session, accept) => accept(void connections++),
+    });
+    const gateway = smtpGateway({ url: `smtp://${host}?maxConnections=1`, from });
+    const sends = [1, 2, 3].map(() => gateway.send({ ...MESSAGE, target: newEmail() }));
+    await Promise.all(sends).finally(gateway.close);
+    expect([connections, received.length]).toEqual([1, 3]);
+    expect(await byMail(`smtp://${host}?requireTLS=true`)).toMatchObject(failedWith(/STARTTLS/));
+  });
+
   test('a 550 fails after the three retries, with the reply in the log', async () => {
     const refusal = Object.assign(new Error('No such mailbox'), { responseCode: 550 });
     const { host } = await mailServer({ onRcptTo: (_address, _session, done) => done(refusal) });
