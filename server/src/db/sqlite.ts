@@ -5,12 +5,25 @@ import {
   Kysely,
   SqliteAdapter,
   SqliteDialect,
+  type SqliteDialectConfig,
   SqliteDriver,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db, Tables } from './schema';
 
 class WriteLockingDriver extends SqliteDriver {
+  constructor(
+    config: SqliteDialectConfig,
+    private readonly file: Database.Database,
+  ) {
+    super(config);
+  }
+
+  // A commit that fails, as on a full disk, has rolled back already. A second rollback would hide its error.
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
+  }
+
   // A plain BEGIN fails midway when another process, such as a command, has written since its first read.
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
@@ -54,7 +67,7 @@ export function openSqlite(path: string): Db {
   const database = { prepare: (text: string) => statements.memo(text), close: () => void file.close() };
 
   const dialect = new SqliteDialect({ database });
-  dialect.createDriver = () => new WriteLockingDriver({ database });
+  dialect.createDriver = () => new WriteLockingDriver({ database }, file);
   dialect.createAdapter = () => new TransactionalDdlAdapter();
   return new Kysely<Tables>({ dialect });
 }

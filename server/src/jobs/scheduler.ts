@@ -19,7 +19,7 @@ export interface Scheduler {
   wake(name: string): void;
   /** Runs the named jobs, or all, and waits until they and the work that was under way in them are done. */
   settle(...names: string[]): Promise<void>;
-  /** The jobs whose latest run threw. */
+  /** The jobs whose latest run threw, and that have not got going again. */
   failing(): string[];
   /** Aborts when the server begins to shut down. A request that is only waiting should then answer. */
   stopping: AbortSignal;
@@ -46,6 +46,8 @@ export function createScheduler(log: Logger): Scheduler {
     await new Promise(setImmediate);
     while (slot.wanted && !stopping.signal.aborted) {
       slot.wanted = false;
+      // A run that works through a backlog may last for hours, so it need not end to count as recovered.
+      const recovered = setTimeout(() => (slot.failed = false), AFTER_FAILURE_MS).unref();
       try {
         await slot.job.run(stopping.signal);
         slot.failed = false;
@@ -56,6 +58,7 @@ export function createScheduler(log: Logger): Scheduler {
         clearTimeout(slot.retry);
         if (timer) slot.retry = setTimeout(() => void run(slot.job.name), AFTER_FAILURE_MS).unref();
       }
+      clearTimeout(recovered);
     }
     slot.running = undefined;
   }
