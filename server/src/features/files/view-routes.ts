@@ -14,16 +14,11 @@ async function htmlOf(openPart: OpenPart, file: PreviewedFile, part: number): Pr
 }
 
 function send(reply: FastifyReply, type: string, body: unknown): FastifyReply {
-  // The app shows these in a sandboxed frame, which counts as another origin.
   return reply
-    .removeHeader('x-frame-options')
     .type(type)
     .headers({
       'cache-control': 'private, max-age=1800',
       'content-security-policy': VIEW_POLICY,
-      'cross-origin-resource-policy': 'cross-origin',
-      'referrer-policy': 'no-referrer',
-      'x-content-type-options': 'nosniff',
     })
     .send(body);
 }
