@@ -3,6 +3,7 @@ import { writeIn } from '../../db/transactions';
 import type { Services } from '../../services';
 import { DISCARD_JOB, discardFilesOf } from '../files/discard';
 import { releaseReminders } from '../reminders/follow-documents';
+import { endShares } from '../shares/end-shares';
 import { changeDocuments } from './bookkeeping';
 import { findDocument } from './detail';
 
@@ -11,6 +12,7 @@ export async function deleteDocument({ db, scheduler }: Services, actor: Actor, 
   await writeIn(db, orgId, async (trx) => {
     const { sortKey, replacesId, replacedById } = await findDocument(trx, orgId, id);
     await releaseReminders(trx, actor, id);
+    await endShares(trx, actor, { documentId: id });
     await discardFilesOf(trx, orgId, id);
     await changeDocuments(trx, actor, {
       documentIds: replacesId ? [id, replacesId] : [id],

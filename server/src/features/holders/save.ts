@@ -10,6 +10,7 @@ import { conflict, invalid } from '../../refusal';
 import { changeDocuments } from '../documents/bookkeeping';
 import { refuseIfLinked } from '../documents/in-use';
 import { linkedDocumentIds } from '../documents/links';
+import { endShares } from '../shares/end-shares';
 import { findHolder, type HolderRef, readHolder } from './queries';
 import type { HolderRecord } from './roll-up';
 import { refreshHolders } from './standing';
@@ -110,6 +111,7 @@ export function updateHolder(
     const holder = withFields(old, fields);
     await checkPlateIsFree(trx, holder);
     const { id, orgId, kind, ...columns } = holder;
+    if (kind === 'driver' && holder.archived) await endShares(trx, actor, { driverId: id });
     const showsOnDocuments = holder.name !== old.name || holder.archived !== old.archived;
     await changeDocuments(trx, actor, {
       documentIds: showsOnDocuments ? await linkedDocumentIds(trx, id) : [],
@@ -120,10 +122,12 @@ export function updateHolder(
   });
 }
 
-export function deleteHolder(db: Db, { orgId }: Actor, ref: HolderRef): Promise<void> {
+export function deleteHolder(db: Db, actor: Actor, ref: HolderRef): Promise<void> {
+  const { orgId } = actor;
   return writeIn(db, orgId, async (trx) => {
     const { id, kind } = await findHolder(trx, orgId, ref);
     refuseIfLinked(kind, (await linkedDocumentIds(trx, id)).length);
+    if (kind === 'driver') await endShares(trx, actor, { driverId: id });
     await trx.deleteFrom('holders').where('id', '=', id).execute();
   });
 }

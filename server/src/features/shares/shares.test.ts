@@ -1,3 +1,4 @@
+import { plusMinutes } from '@fleet/core/calendar';
 import { afterEach, expect, test } from 'vitest';
 import { newEmail, serverForFile } from '../../../test/harness';
 import { messagesTo, newPhone, rejecting, remindingIn } from '../../../test/reminding';
@@ -113,6 +114,28 @@ test('a link works for seven days, and then answers 410 with what to do', async 
       body: expect.stringContaining('ask Northway Haulage to share it again'),
     });
   }
+});
+
+test.each([
+  ['the document is deleted', ({ org, document }) => org.delete(`/documents/${document.id}`)],
+  ['the driver is deleted', ({ org, driver }) => org.delete(`/drivers/${driver.id}`)],
+  [
+    'the driver is archived, even if brought back',
+    async ({ org, driver }) => {
+      await org.patch(`/drivers/${driver.id}`, { archived: true });
+      return org.patch(`/drivers/${driver.id}`, { archived: false });
+    },
+  ],
+])('a link and its waiting retries end once %s', async (_, act) => {
+  const scene = await readyToShare();
+  await rejecting(server, { rejectChat: true });
+  const { url } = await scene.share();
+  expect((await act(scene)).status).toBeLessThan(300);
+  for (const address of [url, `${url}/files/${scene.file.id}`])
+    expect((await open(address)).statusCode).toBe(410);
+  await rejecting(server);
+  await scene.jumpTo(plusMinutes(server.clock.now(), 30));
+  expect(messagesTo(server, scene.driver.phone)).toEqual([]);
 });
 
 test('the sender sees a message that did not go out, and that it will be tried again', async () => {
