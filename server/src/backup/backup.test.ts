@@ -41,6 +41,7 @@ test('a backup taken during uploads and deletions restores what was there when i
   });
   const { id } = await org.create(`/documents/${old.id}/renew`, { expiryDate: org.inDays(400) });
   const file = await attach(org, { id }, 'Prüfung_تأمين.pdf', pdf);
+  await previewsMade(server);
   const paths = [`/documents/${old.id}`, `/vehicles/${vehicle.id}`, '/dashboard', '/documents?q=anhanger'];
   const readAll = (client) => Promise.all(paths.map(async (path) => (await client.get(path)).body));
   const before = await readAll(org);
@@ -68,7 +69,6 @@ test('a backup taken during uploads and deletions restores what was there when i
     { id: file.id, sha256: file.sha256 },
   ]);
   expect(pdf.equals((await restored.get(`/files/${file.id}/content`)).raw)).toBe(true);
-  await previewsMade(target);
   expect((await restored.get(`/files/${file.id}/thumbnail`)).status).toBe(200);
 });
 
