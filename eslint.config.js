@@ -64,6 +64,11 @@ export default defineConfig(
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   {
+    // React Navigation learns the app's screens through an empty interface in a global namespace.
+    files: ['app/src/navigation/routes.ts'],
+    rules: { '@typescript-eslint/no-namespace': 'off', '@typescript-eslint/no-empty-object-type': 'off' },
+  },
+  {
     files: ['app/**/*.js', 'app/test/**', 'app/**/*.test.{ts,tsx}'],
     languageOptions: { globals: globals.jest },
     // Jest's mock factories and Expo's config files load modules with require.

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+import type { PagedQuery } from '../hooks/requests';
+import { MAX_WIDTH, ROW_GAP } from '../theme/sizes';
+import { centredTo, PullToRefresh, useBottomClearance } from './Page';
+import { Loaded, RetryNotice, Spinner } from './States';
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  renderItem(item: Item): ReactElement;
+  empty: ReactNode;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+  columns?: number;
+  width?: keyof typeof MAX_WIDTH;
+}
+
+/** A virtualised list that loads more as it is scrolled. Put it in a `Page` with `scroll={false}`. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  columns = 1,
+  width = 'list',
+}: Props<Item>) {
+  const paddingBottom = useBottomClearance();
+  const stalled = query.hasMore && query.error && (
+    <RetryNotice error={query.error} onRetry={query.loadMore} />
+  );
+  return (
+    <FlatList
+      key={columns}
+      data={query.data}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) =>
+        columns > 1 ? <View style={{ flex: 1 / columns }}>{renderItem(item)}</View> : renderItem(item)
+      }
+      numColumns={columns}
+      columnWrapperStyle={columns > 1 ? { gap: ROW_GAP } : undefined}
+      contentContainerStyle={[centredTo(MAX_WIDTH[width]), { gap: ROW_GAP, paddingTop: 4, paddingBottom }]}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
+      ListFooterComponent={query.isLoadingMore ? <Spinner /> : stalled || null}
+      onEndReached={query.error ? undefined : query.loadMore}
+      onEndReachedThreshold={2}
+      refreshControl={<PullToRefresh refresh={query.refetch} />}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}

@@ -1,0 +1,163 @@
+import { containsWords, searchableText, searchWords } from '@fleet/core/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { FieldFrame, type FieldProps, SearchBox, useFieldStyles } from './Field';
+import { Glyph, type GlyphName } from './Glyph';
+import { Column, Row } from './Layout';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface Choice {
+  id: string;
+  name: string;
+  detail?: string | null;
+}
+
+interface ChoiceRowProps extends Omit<Choice, 'id'> {
+  selected: boolean;
+  /** One of several that can be ticked. */
+  multiple?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+export function ChoiceRow({ name, detail, selected, multiple, ...touch }: ChoiceRowProps) {
+  return (
+    <Touchable
+      role={multiple ? 'checkbox' : 'radio'}
+      aria-checked={selected}
+      {...touch}
+      style={styles.choice}
+    >
+      <Row gap={12}>
+        <Column grow>
+          <Text ink={selected ? 'primary' : 'text'} bold={selected} style={styles.value}>
+            {name}
+          </Text>
+          {!!detail && (
+            <Text variant="caption" ink="muted">
+              {detail}
+            </Text>
+          )}
+        </Column>
+        {selected && <Glyph name="check" size={14} ink="primary" />}
+      </Row>
+    </Touchable>
+  );
+}
+
+interface OpenerProps extends FieldProps {
+  /** What is chosen, if anything. */
+  text?: string | null;
+  placeholder?: string;
+  icon?: GlyphName;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** A field that opens a dialog. */
+export function FieldOpener({
+  text,
+  placeholder,
+  icon = 'chevron-down',
+  disabled,
+  onPress,
+  ...field
+}: OpenerProps) {
+  const { t } = useTranslation();
+  const { box, invalid } = useFieldStyles();
+  const shown = text || (placeholder ?? t('choose'));
+  return (
+    <FieldFrame {...field}>
+      <Touchable
+        aria-label={`${field.label}: ${shown}`}
+        disabled={disabled}
+        onPress={onPress}
+        style={[box, styles.opener, !!field.error && invalid]}
+      >
+        <Text ink={text ? 'text' : 'muted'} numberOfLines={2} style={styles.value}>
+          {shown}
+        </Text>
+        <Glyph name={icon} size={12} />
+      </Touchable>
+    </FieldFrame>
+  );
+}
+
+interface DialogProps {
+  title: string;
+  choices: readonly Choice[];
+  value?: string | null;
+  /** Offers "None", which gives `null`. */
+  clearable?: boolean;
+  onChange(id: string | null): void;
+  onClose(): void;
+}
+
+export function SelectDialog({ title, choices, value = null, clearable, onChange, onClose }: DialogProps) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const words = searchWords(search);
+  const matches = choices.filter(({ name, detail }) =>
+    containsWords(searchableText(`${name} ${detail ?? ''}`), words),
+  );
+  function choose(id: string | null) {
+    onClose();
+    onChange(id);
+  }
+  return (
+    <Sheet centred title={title} onClose={onClose}>
+      <SearchBox label={t('search')} value={search} onSearch={setSearch} />
+      <FlatList
+        data={matches}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={14}
+        renderItem={({ item: { id, name, detail } }) => (
+          <ChoiceRow name={name} detail={detail} selected={id === value} onPress={() => choose(id)} />
+        )}
+        ListHeaderComponent={
+          clearable && !search ? (
+            <ChoiceRow name={t('none')} selected={value === null} onPress={() => choose(null)} />
+          ) : null
+        }
+        ListEmptyComponent={
+          <Text ink="muted" centred style={styles.choice}>
+            {t('noMatches')}
+          </Text>
+        }
+      />
+    </Sheet>
+  );
+}
+
+type SelectProps = Omit<DialogProps, 'title' | 'onClose'> & Omit<OpenerProps, 'text' | 'onPress'>;
+
+/** One of a list that the app already has, chosen in a searchable dialog. */
+export function Select({ choices, value, clearable, onChange, ...field }: SelectProps) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <FieldOpener
+        {...field}
+        text={choices.find(({ id }) => id === value)?.name}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <SelectDialog
+          title={field.label}
+          {...{ choices, value, clearable, onChange }}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { paddingHorizontal: 8, paddingVertical: 10 },
+  opener: { justifyContent: 'space-between', paddingRight: 14, paddingVertical: 8 },
+  value: { fontSize: 16 },
+});

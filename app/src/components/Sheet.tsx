@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../theme';
+import { MAX_WIDTH, RADIUS, ROW_GAP } from '../theme/sizes';
+import { Glyph, type GlyphName } from './Glyph';
+import { AboveKeyboard } from './Keyboard';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  /** Mounted means open, unless this is false. */
+  visible?: boolean;
+  title: string;
+  closeLabel?: string;
+  /** A dialog in the middle of the screen. Its content scrolls by itself, as a list does. */
+  centred?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function Sheet({ visible = true, title, closeLabel, centred, onClose, children }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      aria-label={title}
+    >
+      <AboveKeyboard style={[styles.scrim, centred && styles.middle, { paddingTop: top + 24 }]}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View style={[styles.sheet, centred ? styles.dialog : { paddingBottom: bottom + 12 }]}>
+          <Text variant="cardTitle" role="heading" aria-level={2} centred style={styles.fixed}>
+            {title}
+          </Text>
+          {centred ? (
+            children
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          <Touchable onPress={onClose}>
+            <Text ink="muted" centred>
+              {closeLabel ?? t('cancel')}
+            </Text>
+          </Touchable>
+        </View>
+      </AboveKeyboard>
+    </Modal>
+  );
+}
+
+interface OptionProps {
+  icon: GlyphName;
+  label: string;
+  danger?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+export function SheetOption({ icon, label, danger, ...touch }: OptionProps) {
+  const styles = useStyles();
+  return (
+    <Touchable {...touch} style={styles.option}>
+      <View style={styles.optionIcon}>
+        <Glyph name={icon} size={20} ink={danger ? 'danger' : 'primary'} />
+      </View>
+      <Text variant="cardTitle" ink={danger ? 'danger' : 'text'} style={styles.optionLabel}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ scrim, surface, inset, border }) => ({
+  scrim: { flex: 1, backgroundColor: scrim, justifyContent: 'flex-end', alignItems: 'center' },
+  middle: { justifyContent: 'center', paddingHorizontal: 16 },
+  sheet: {
+    width: '100%',
+    maxWidth: MAX_WIDTH.signIn + 80,
+    flexShrink: 1,
+    gap: 12,
+    padding: 24,
+    backgroundColor: surface,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+  },
+  dialog: { height: 560, padding: 16, paddingBottom: 4, marginBottom: 24, borderRadius: RADIUS.sheet },
+  fixed: { flexShrink: 0 },
+  content: { gap: ROW_GAP },
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 12,
+    padding: 16,
+    borderRadius: RADIUS.row,
+    backgroundColor: inset,
+    borderWidth: 1,
+    borderColor: border,
+  },
+  optionIcon: { width: 32, alignItems: 'center' },
+  optionLabel: { fontWeight: '600' },
+}));

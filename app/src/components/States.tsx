@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { usePalette } from '../theme';
+import type { Tone } from '../theme/palette';
+import { MAX_WIDTH, RADIUS } from '../theme/sizes';
+import { CallFailure, failureMessage } from '../utils/failure';
+import { Button } from './Button';
+import { GlyphCircle, type GlyphName } from './Glyph';
+import { Card } from './Layout';
+import { Text } from './Text';
+
+export function Spinner() {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator
+      size="large"
+      color={usePalette().primary.ink}
+      aria-label={t('loading')}
+      style={styles.spinner}
+    />
+  );
+}
+
+interface EmptyProps {
+  icon: GlyphName;
+  tone?: Tone;
+  title: string;
+  message?: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyCard({ icon, tone = 'primary', title, message, children }: EmptyProps) {
+  return (
+    <Card style={styles.card}>
+      <GlyphCircle name={icon} tone={tone} size={72} />
+      <Text variant="title" centred style={styles.title}>
+        {title}
+      </Text>
+      {!!message && (
+        <Text ink="muted" centred>
+          {message}
+        </Text>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+export function RetryNotice({ error, onRetry }: { error: unknown; onRetry(): unknown }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyCard
+      icon="exclamation-triangle"
+      tone="danger"
+      title={t('failure.title')}
+      message={failureMessage(error)}
+    >
+      <Button label={t('retry')} icon="redo" onPress={() => onRetry()} />
+    </EmptyCard>
+  );
+}
+
+export interface Loadable<Data> {
+  data: Data | undefined;
+  error: unknown;
+  refetch(): Promise<unknown>;
+}
+
+/** Shows a query's data, even if stale; without any, its error with Retry, or a spinner. */
+export function Loaded<Data>({
+  query,
+  children,
+}: {
+  query: Loadable<Data>;
+  children(data: Data): ReactNode;
+}) {
+  const refused = query.error instanceof CallFailure && [403, 404].includes(query.error.status);
+  if (query.data !== undefined && !refused) return children(query.data);
+  return query.error ? <RetryNotice error={query.error} onRetry={query.refetch} /> : <Spinner />;
+}
+
+const styles = StyleSheet.create({
+  spinner: { padding: 32 },
+  card: {
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_WIDTH.signIn,
+    borderRadius: RADIUS.empty,
+    padding: 28,
+    marginTop: 12,
+  },
+  title: { fontSize: 18 },
+});

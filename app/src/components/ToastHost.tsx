@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNotices } from '../store/notices';
+import { MAX_WIDTH } from '../theme/sizes';
+import { Notice } from './Notice';
+import { centredTo } from './Page';
+
+const SHOWN_MS = { success: 3000, danger: 7000 };
+
+export function ToastHost() {
+  const toast = useNotices((notices) => notices.toast);
+  const bottom = useSafeAreaInsets().bottom + 92;
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => useNotices.setState({ toast: null }), SHOWN_MS[toast.tone]);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View style={[centredTo(MAX_WIDTH.signIn), { position: 'absolute', bottom, pointerEvents: 'none' }]}>
+      <Notice
+        tone={toast.tone}
+        icon={toast.tone === 'success' ? 'check-circle' : undefined}
+        message={toast.message}
+      />
+    </View>
+  );
+}

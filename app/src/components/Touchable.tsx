@@ -1,0 +1,24 @@
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { TOUCH } from '../theme/sizes';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Whatever can be tapped: large enough for a thumb, and dimmed while pressed or disabled. */
+export function Touchable({ style, disabled, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      {...props}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import has from 'lodash/has';
+import { useEffect, useRef } from 'react';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { warnBeforeUnload } from '../services/unload-warning';
+import { askToConfirm } from '../store/notices';
+import { failureDetails, failureMessage } from '../utils/failure';
+
+/** A form that validates with one of core's schemas. Give every field a default. */
+export const useCheckedForm = <Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<Input>,
+) => useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+
+/** Validates, then saves. A refusal shows beside its field or, with none, as `errors.root`. What was typed stays. */
+export function submitter<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+  save: (values: Output) => Promise<unknown>,
+): () => void {
+  const submit = form.handleSubmit(async (values) => {
+    try {
+      await save(values);
+    } catch (error) {
+      const field = failureDetails(error)?.field;
+      const place = field && has(form.getValues(), field) ? (field as Path<Input>) : 'root';
+      form.setError(place, { message: failureMessage(error) }, { shouldFocus: true });
+    }
+  });
+  return () => void (form.formState.isSubmitting || submit());
+}
+
+/** Asks before unsaved changes are left. Call the returned function once they are saved, before leaving. */
+export function useDiscardGuard(unsaved: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const saved = useRef(false);
+
+  usePreventRemove(unsaved, async ({ data }) => {
+    const question = {
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      destructive: true,
+    };
+    if (saved.current || (await askToConfirm(question))) navigation.dispatch(data.action);
+  });
+  useEffect(() => (unsaved ? warnBeforeUnload() : undefined), [unsaved]);
+
+  return () => {
+    saved.current = true;
+  };
+}

@@ -1,0 +1,38 @@
+import { focusManager } from '@tanstack/react-query';
+import { addNetworkStateListener } from 'expo-network';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { queryCache } from '../api/query-cache';
+import { restoreScheme } from '../store/appearance';
+import { setOnline } from '../store/connection';
+import { restoreSession } from '../store/session';
+import { followMidnight, updateStatusWindow, useStatusWindow } from '../store/status-window';
+import { checkConnection } from './session';
+
+function followDevice(): () => void {
+  const resuming = AppState.addEventListener('change', (state) => {
+    updateStatusWindow();
+    focusManager.setFocused(state === 'active');
+  });
+  const network = addNetworkStateListener(({ isConnected }) => {
+    if (isConnected === false) setOnline(false);
+    else void checkConnection();
+  });
+  return () => {
+    resuming.remove();
+    network.remove();
+  };
+}
+
+/** Restores what this device keeps, and says when the first screen can show. */
+export function useStartUp(): boolean {
+  const [ready, setReady] = useState(false);
+  useEffect(() => {
+    void Promise.allSettled([restoreScheme(), restoreSession()]).then(() => setReady(true));
+  }, []);
+  useEffect(followDevice, []);
+  useEffect(followMidnight, []);
+  // On a new day, the server's filtered lists and counts are out of date.
+  useEffect(() => useStatusWindow.subscribe(() => void queryCache.invalidateQueries()), []);
+  return ready;
+}

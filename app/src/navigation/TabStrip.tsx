@@ -1,0 +1,86 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Glyph } from '../components/Glyph';
+import { QuickAdd, useQuickAddOptions } from '../components/QuickAdd';
+import { Text } from '../components/Text';
+import { Touchable } from '../components/Touchable';
+import { themedStyles } from '../theme';
+import { MAX_WIDTH } from '../theme/sizes';
+import { docksQuickAdd, type TabName, TABS } from './tabs';
+
+export function TabStrip({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const docked = useQuickAddOptions().length > 0 && docksQuickAdd(state.routes.length);
+
+  const tabs = state.routes.map(({ key, name }, index) => {
+    const selected = index === state.index;
+    const label = t(`tabs.${name as TabName}`);
+    function onPress() {
+      navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+      if (!selected) navigation.navigate(name, undefined, { merge: true });
+    }
+    return (
+      <Touchable
+        key={key}
+        role="tab"
+        aria-label={label}
+        aria-selected={selected}
+        onPress={onPress}
+        style={styles.tab}
+      >
+        <View
+          testID={selected ? 'active-tab-pill' : undefined}
+          style={[styles.pill, selected && styles.activePill]}
+        >
+          <Glyph name={TABS[name as TabName].icon} size={18} ink={selected ? 'onFill' : 'muted'} />
+        </View>
+        <Text
+          ink={selected ? 'primary' : 'muted'}
+          bold={selected}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.label}
+        >
+          {label}
+        </Text>
+      </Touchable>
+    );
+  });
+  if (docked) tabs.splice(tabs.length / 2, 0, <View key="gap" style={styles.tab} />);
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        { paddingBottom: insets.bottom + 4, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {tabs}
+      </View>
+      {docked && (
+        <View style={styles.dock}>
+          <QuickAdd docked />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ surface, border, primary }) => ({
+  bar: {
+    alignItems: 'center',
+    paddingTop: 6,
+    backgroundColor: surface,
+    borderTopWidth: 1,
+    borderTopColor: border,
+  },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_WIDTH.form },
+  tab: { flex: 1, minHeight: 46, alignItems: 'center', gap: 2 },
+  pill: { width: 52, height: 28, borderRadius: 14, alignItems: 'center', justifyContent: 'center' },
+  activePill: { backgroundColor: primary.fill, borderWidth: 1, borderColor: primary.ink },
+  label: { fontSize: 10, lineHeight: 14 },
+  dock: { position: 'absolute', top: -20 },
+}));

@@ -1,0 +1,34 @@
+import { create } from 'zustand';
+
+export interface Toast {
+  message: string;
+  tone: 'success' | 'danger';
+}
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface Notices {
+  toast: Toast | null;
+  question: (Question & { answer(confirmed: boolean): void }) | null;
+}
+
+export const useNotices = create<Notices>(() => ({ toast: null, question: null }));
+
+export const showToast = (message: string, tone: Toast['tone'] = 'success'): void =>
+  useNotices.setState({ toast: { message, tone } });
+
+/** Asks in a sheet. Close any other sheet first: iOS shows one at a time. */
+export const askToConfirm = (question: Question): Promise<boolean> =>
+  new Promise((resolve) => {
+    const answer = (confirmed: boolean) => {
+      useNotices.setState({ question: null });
+      resolve(confirmed);
+    };
+    useNotices.setState({ question: { ...question, answer } });
+  });

@@ -1,0 +1,51 @@
+import type { Identity, Session } from '@fleet/core/contract/sessions';
+import { create } from 'zustand';
+import { vault } from '../services/vault';
+
+const VAULT_KEY = 'fleet.session';
+
+/** With how far the server's clock is ahead of this device's. */
+export type HeldSession = Session & { clockSkewMs?: number };
+
+interface SessionState {
+  session: HeldSession | null;
+  /** While locked, the session is kept but nothing of it shows. */
+  locked: boolean;
+}
+
+export const useSessionStore = create<SessionState>(() => ({ session: null, locked: false }));
+
+export const heldSession = (): HeldSession | null => useSessionStore.getState().session;
+
+/** The server's time, as best this device can tell. */
+export const serverNow = (): Date => new Date(Date.now() + (heldSession()?.clockSkewMs ?? 0));
+
+async function hold(fresh: Session, state: Partial<SessionState> = {}): Promise<void> {
+  const session = { ...fresh, clockSkewMs: Date.parse(fresh.organisation.now) - Date.now() };
+  useSessionStore.setState({ session, ...state });
+  await vault.write(VAULT_KEY, JSON.stringify(session));
+}
+
+export const beginSession = (session: Session): Promise<void> => hold(session, { locked: false });
+
+/** Takes in what the server has just said, unless that user has signed out meanwhile. */
+export async function updateSession(fresh: Identity & Partial<Session>): Promise<void> {
+  const held = heldSession();
+  if (held?.deviceId === fresh.deviceId) await hold({ ...held, ...fresh });
+}
+
+export async function endSession(): Promise<void> {
+  useSessionStore.setState({ session: null, locked: false });
+  await vault.erase(VAULT_KEY);
+}
+
+export async function restoreSession(): Promise<void> {
+  const stored = await vault.read(VAULT_KEY);
+  if (stored) useSessionStore.setState({ session: JSON.parse(stored) as HeldSession });
+}
+
+/** Calls back whenever a user's session ends or gives way to another's: the moment to wipe what they saw. */
+export const onSessionEnd = (wipe: () => void): (() => void) =>
+  useSessionStore.subscribe(({ session }, before) => {
+    if (before.session && before.session.user.id !== session?.user.id) wipe();
+  });
