@@ -53,7 +53,7 @@ await api.call(reminderRoutes.create, { body: { documentId, recipients, sendAt: 
 await api.call(shareRoutes.create, {
   body: { documentId, driverId: driver.id, channel: 'email', message: 'For the cab' },
 });
-clock.set(new Date('2027-01-04T09:20:00Z'));
+clock.hold(new Date('2027-01-04T09:20:00Z'));
 // One job queues what is due, and others send it.
 await services.scheduler.settle();
 await services.scheduler.settle();
