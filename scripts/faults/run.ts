@@ -20,7 +20,7 @@ const { long, seed } = parseArgs({
   options: { long: { type: 'boolean' }, seed: { type: 'string', default: '1' } },
 }).values;
 
-/** Kills each server in turn with the others, `kills` times in all. */
+/** Kills and restarts the servers side by side, `kills` times in all. */
 async function killServers({ servers, settings }: Installation, kills: number, round: number): Promise<void> {
   let left = kills;
   const killers = servers.map(async (_, index) => {
@@ -77,7 +77,7 @@ async function survives(installation: Installation, rounds: number, killsEach: n
 
   const sentUnderFaults = mail.received.size;
   await skipThroughRetries(settings);
-  const problems: string[] = [];
+  const problems = [...ledger.wrongRefusals];
   for await (const problem of lostWrites(clientOf(), ledger, settings)) problems.push(problem);
   for await (const problem of lostReminders(clientOf(), ledger, mail)) problems.push(problem);
   if (ledger.files.size === 0 || mail.received.size === 0) problems.push('No file or mail got through');

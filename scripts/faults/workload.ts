@@ -1,6 +1,7 @@
 import { documentRoutes } from '@fleet/core/contract/documents';
 import { fileRoutes } from '@fleet/core/contract/files';
 import { reminderRoutes } from '@fleet/core/contract/reminders';
+import { PAST_TIME_MESSAGE } from '@fleet/core/reminders';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { certificateFile } from '../../server/src/sample/files';
@@ -18,6 +19,8 @@ export interface Ledger {
   reminders: Map<string, string>;
   /** How many writes ended in each way: `acknowledged`, `no reply` or a status. */
   outcomes: Record<string, number>;
+  /** Replies that blamed the user for the server's trouble. */
+  wrongRefusals: Set<string>;
 }
 
 export const newLedger = (): Ledger => ({
@@ -26,6 +29,7 @@ export const newLedger = (): Ledger => ({
   deletedFiles: new Set(),
   reminders: new Map(),
   outcomes: {},
+  wrongRefusals: new Set(),
 });
 
 export const checksumOf = (bytes: Uint8Array): string => createHash('sha256').update(bytes).digest('hex');
@@ -40,6 +44,10 @@ export async function workOnDocument(api: () => ApiClient, ledger: Ledger, chanc
   async function counted<Reply>(write: Promise<Reply>): Promise<Reply> {
     const reply = await write.catch((error: unknown) => {
       count(error instanceof ApiError ? String(error.status) : 'no reply');
+      // A stalled request may find its reminder's time already past. Nothing else here is the user's mistake.
+      if (error instanceof ApiError && error.status < 500 && !error.message.includes(PAST_TIME_MESSAGE)) {
+        ledger.wrongRefusals.add(error.message);
+      }
       throw error;
     });
     count('acknowledged');

@@ -47,7 +47,7 @@ async function openDatabase(config: Config, log: Logger): Promise<Db> {
 async function openStore({ s3, dataDir }: Config): Promise<FileStore> {
   const dataFolder = `the folder ${dataDir} (FLEET_DATA_DIR)`;
   await using(dataFolder, () => privateFolder(dataDir));
-  // A full disk is no reason not to start: reading still works, and deleting makes room.
+  // A full disk is no reason not to start: reading still works.
   if (!s3) return using(dataFolder, () => openDiskStore(dataDir));
   return using(`the store at ${describe(s3.url)} (FLEET_S3_URL)`, async () => {
     const { openS3Store } = await import('./drivers/store/s3-store');

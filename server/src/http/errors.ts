@@ -4,6 +4,8 @@ import { notFound, Refusal } from '../refusal';
 // The system's, SQLite's and PostgreSQL's codes.
 const FULL_DISK = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|53100)$/;
 const OUT_OF_REACH = /^(STORE_UNAVAILABLE|ECONNREFUSED|ECONNRESET|SQLITE_BUSY|08...|57P0.|53300)$/;
+// PostgreSQL's driver gives these no code.
+const LOST_CONNECTION = /^(Connection terminated|Client has encountered a connection|timeout exceeded when)/;
 
 const FILE_HEADERS = ['content-disposition', 'content-range', 'etag'];
 
@@ -23,7 +25,7 @@ function toRefusal(error: FastifyError): Refusal {
   if (FULL_DISK.test(error.code)) {
     return new Refusal(507, 'storage_full', "The server's storage is full, so this was not saved");
   }
-  if (OUT_OF_REACH.test(error.code)) {
+  if (OUT_OF_REACH.test(error.code) || LOST_CONNECTION.test(error.message)) {
     return new Refusal(503, 'unavailable', 'The server cannot reach its storage. Try again in a moment');
   }
   return new Refusal(500, 'server_fault', 'The server could not do this. Try again in a moment');
