@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import packageJson from '../../package.json';
 import { listen } from './commands/listen';
 import { runOnce } from './commands/run-once';
+import { addSampleFleet } from './commands/sample';
 import { composeServices, composeStandIn } from './compose';
 import { createRecoveryLink } from './features/accounts/password-links';
 import { createSetupLink, hasOrganisations } from './features/accounts/set-up';
@@ -44,9 +45,11 @@ program
 program
   .command('stand-in')
   .description('the same server in memory, recording messages in place of sending them')
-  .action(() =>
+  .option('--sample', 'fill it with a sample fleet, and print its sign-ins')
+  .action(({ sample }: { sample?: true }) =>
     listen(composeStandIn, async (services) => [
       `Nothing is kept or sent. Read the messages at ${services.config.publicUrl}/stand-in`,
+      ...(sample ? await addSampleFleet(services) : []),
     ]),
   );
 

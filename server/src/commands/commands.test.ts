@@ -15,6 +15,7 @@ import { apiClient, signUp } from '../../../scripts/lib/api-client';
 import { freePort } from '../../../scripts/lib/free-port';
 import { launchServer, runCommand } from '../../../scripts/lib/launch';
 import { until } from '../../../scripts/lib/until';
+import { newDevice } from '../../test/harness';
 import { fixture } from '../../test/reader-files';
 import { embeddedSettings, folderForTest, storageSettings } from '../../test/storage';
 
@@ -34,6 +35,17 @@ test('--version and --help describe the command', async () => {
   expect(help.output).toMatch(
     /serve.*stand-in.*setup-link.*recover.*backup.*restore.*verify.*FLEET_DATA_DIR/s,
   );
+});
+
+test('the sample stand-in prints sign-ins that work from a new device', async () => {
+  const server = await launchServer({ args: ['stand-in', '--sample'] });
+  onTestFinished(async () => void (await server.stop()));
+  const signIns = [...server.lines.join('\n').matchAll(/(\S+@\S+) +password: (.+)/g)];
+  expect(signIns).toHaveLength(3);
+  for (const [, email, password] of signIns) {
+    const body = { email, password, device: newDevice() };
+    expect((await apiClient(server.url).send(sessionRoutes.signIn, { body })).status).toBe(200);
+  }
 });
 
 test('whatever stops a start is told in one line, with no password', async () => {
