@@ -1,15 +1,15 @@
 // Kills servers and breaks what they depend on while users write, then checks that nothing acknowledged is lost.
-// Usage: npm run check:faults -- [--long] [--seed TEXT]. Needs Linux, PostgreSQL, and SeaweedFS's `weed` on the PATH.
+// Usage: npm run check:faults -- [--long] [--seed N]. Needs Linux, PostgreSQL, and SeaweedFS's `weed` on the PATH.
 import { healthRoute } from '@fleet/core/contract/health';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
+import { seededRandom } from '../../bench/random';
 import { apiClient, signUp } from '../lib/api-client';
 import { launchServer } from '../lib/launch';
 import { secondsSince } from '../lib/run';
 import { cleanUpOnSignals } from '../lib/scratch';
 import { until } from '../lib/until';
 import { lostReminders, lostWrites, skipThroughRetries } from './audit';
-import { seededChance } from './chance';
 import { embeddedInstallation, type Installation, sharedInstallation } from './installation';
 import { newLedger, workOnDocument } from './workload';
 
@@ -19,14 +19,19 @@ const RECOVERY_MS = 120_000;
 const { long, seed } = parseArgs({
   options: { long: { type: 'boolean' }, seed: { type: 'string', default: '1' } },
 }).values;
+if (!/^[1-9]\d{0,8}$/.test(seed)) throw new Error('--seed takes a whole number above 0');
+
+// The same seed makes the same choices. What they hit still depends on timing.
+const seeds = seededRandom(Number(seed));
+const ownRandom = () => seededRandom(1 + seeds.below(1_000_000_000));
 
 /** Kills and restarts the servers side by side, `kills` times in all. */
-async function killServers({ servers, settings }: Installation, kills: number, round: number): Promise<void> {
+async function killServers({ servers, settings }: Installation, kills: number): Promise<void> {
   let left = kills;
   const killers = servers.map(async (_, index) => {
-    const chance = seededChance(`${seed} round ${round} server ${index}`);
+    const random = ownRandom();
     while (left-- > 0) {
-      await sleep(300 + chance.below(2_500));
+      await sleep(300 + random.below(2_500));
       if ((await servers[index]?.kill()) !== null)
         throw new Error(`A server ended by itself:\n${servers[index]?.lines.join('\n')}`);
       servers[index] = await launchServer({ settings });
@@ -43,15 +48,15 @@ async function survives(installation: Installation, rounds: number, killsEach: n
   const clientOf = (server = servers[0]) => apiClient(server?.url ?? '', token);
 
   let isWorking = true;
-  const users = Array.from({ length: USERS }, async (_, user) => {
-    const chance = seededChance(`${seed} user ${user}`);
+  const users = Array.from({ length: USERS }, async () => {
+    const random = ownRandom();
     while (isWorking)
-      await workOnDocument(() => clientOf(chance.among(servers)), ledger, chance).catch(() => sleep(100));
+      await workOnDocument(() => clientOf(random.pick(servers)), ledger, random).catch(() => sleep(100));
   });
 
   console.log(`\n${name}, seed ${seed}`);
   for (let round = 1; round <= rounds; round++) {
-    await killServers(installation, killsEach, round);
+    await killServers(installation, killsEach);
     for (const [outage, inflict] of Object.entries(outages)) {
       await inflict();
       // Nobody restarts them here: each must come back by itself.
@@ -59,7 +64,7 @@ async function survives(installation: Installation, rounds: number, killsEach: n
         await until(
           `service after "${outage}"`,
           async () => {
-            await workOnDocument(() => clientOf(server), ledger, seededChance(seed));
+            await workOnDocument(() => clientOf(server), ledger, seededRandom(1));
             return clientOf(server).call(healthRoute);
           },
           RECOVERY_MS,

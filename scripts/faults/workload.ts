@@ -4,9 +4,9 @@ import { reminderRoutes } from '@fleet/core/contract/reminders';
 import { PAST_TIME_MESSAGE } from '@fleet/core/reminders';
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
+import type { Random } from '../../bench/random';
 import { certificateFile } from '../../server/src/sample/files';
 import { type ApiClient, ApiError } from '../lib/api-client';
-import type { Chance } from './chance';
 
 /** What the servers acknowledged, and so must still hold. */
 export interface Ledger {
@@ -38,7 +38,7 @@ const padding = randomBytes(1_000_000);
 const pdf = await certificateFile('pdf', { title: 'Permit', fields: { 'Expiry date': '2040-01-01' } });
 
 /** One user's work on one new document. It stops at the first write that is not acknowledged. */
-export async function workOnDocument(api: () => ApiClient, ledger: Ledger, chance: Chance): Promise<void> {
+export async function workOnDocument(api: () => ApiClient, ledger: Ledger, random: Random): Promise<void> {
   const { titles, files, deletedFiles, reminders, outcomes } = ledger;
   const count = (outcome: string) => (outcomes[outcome] = (outcomes[outcome] ?? 0) + 1);
   async function counted<Reply>(write: Promise<Reply>): Promise<Reply> {
@@ -51,7 +51,7 @@ export async function workOnDocument(api: () => ApiClient, ledger: Ledger, chanc
       throw error;
     });
     count('acknowledged');
-    await sleep(chance.below(60));
+    await sleep(random.below(60));
     return reply;
   }
 
@@ -61,7 +61,7 @@ export async function workOnDocument(api: () => ApiClient, ledger: Ledger, chanc
   );
   titles.set(id, [first]);
 
-  const bytes = Buffer.concat([pdf, Buffer.from(id), padding.subarray(0, chance.below(padding.length))]);
+  const bytes = Buffer.concat([pdf, Buffer.from(id), padding.subarray(0, random.below(padding.length))]);
   const file = await counted(
     api().call(fileRoutes.upload, { params: { id }, file: { name: 'permit.pdf', bytes } }),
   );
@@ -72,13 +72,13 @@ export async function workOnDocument(api: () => ApiClient, ledger: Ledger, chanc
   titles.set(id, [edited]);
 
   const email = `${id}@example.com`;
-  const sendAt = new Date(Date.now() + 3_000 + chance.below(3_000)).toISOString();
+  const sendAt = new Date(Date.now() + 3_000 + random.below(3_000)).toISOString();
   const reminder = await counted(
     api().call(reminderRoutes.create, { body: { documentId: id, sendAt, recipients: [{ email }] } }),
   );
   reminders.set(reminder.id, email);
 
-  if (chance.below(3) > 0) return;
+  if (random.below(3) > 0) return;
   files.delete(file.id);
   await counted(api().call(fileRoutes.remove, { params: { id: file.id } }));
   deletedFiles.add(file.id);
