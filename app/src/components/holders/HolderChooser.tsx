@@ -1,0 +1,118 @@
+import type { HolderKind } from '@fleet/core/contract/holders';
+import { containsWords, searchableCode, searchWords } from '@fleet/core/search';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMatchingHolders } from '../../hooks/holders';
+import { useCan } from '../../hooks/session';
+import { failureMessage } from '../../utils/failure';
+import { type ChosenHolder, MAX_CHOSEN, withChosen, withoutChosen } from '../../utils/holder-choice';
+import { Button } from '../Button';
+import { Segments } from '../Chip';
+import { SearchBox } from '../Field';
+import { Row } from '../Layout';
+import { Notice } from '../Notice';
+import { Sheet } from '../Sheet';
+import { ChoiceList } from './ChoiceList';
+import { HolderSearch } from './HolderSearch';
+import { NewHolder } from './NewHolder';
+
+export type ChooserView = 'all' | 'chosen';
+
+interface Props {
+  kind: HolderKind;
+  value: ChosenHolder[];
+  firstView: ChooserView;
+  onChange(chosen: ChosenHolder[]): void;
+  onClose(): void;
+}
+
+export function HolderChooser({ kind, value, firstView, onChange, onClose }: Props) {
+  const { t } = useTranslation('fleet');
+  const [view, setView] = useState<ChooserView | 'new'>(firstView);
+  const [search, setSearch] = useState('');
+  const [problem, setProblem] = useState<string>();
+  const matching = useMatchingHolders(kind);
+  const canAdd = useCan('fleet.edit');
+  // Rows can be ticked while "Select all" is on its way.
+  const latest = useRef(value);
+  latest.current = value;
+
+  const ticked = new Set(value.map(({ id }) => id));
+  const words = searchWords(search);
+  const chosenMatches = value.filter(({ name }) => containsWords(searchableCode(name), words));
+
+  /** `null` is a choice that does not fit. It is refused whole, so that nobody is left out unnoticed. */
+  function choose(chosen: ChosenHolder[] | null) {
+    setProblem(chosen ? undefined : t('picker.tooMany', { limit: MAX_CHOSEN.toLocaleString('en') }));
+    if (chosen) onChange(chosen);
+  }
+  const toggle = (holder: ChosenHolder) =>
+    choose(ticked.has(holder.id) ? withoutChosen(value, [holder]) : withChosen(value, [holder]));
+  const selectMatching = () =>
+    matching.mutate(search, {
+      onSuccess: ({ items, total }) =>
+        choose(total > items.length ? null : withChosen(latest.current, items)),
+      onError: (error) => setProblem(failureMessage(error)),
+    });
+
+  if (view === 'new') {
+    const onReady = (holder: ChosenHolder) => {
+      choose(withChosen(latest.current, [holder]));
+      setSearch('');
+      setView('chosen');
+    };
+    return (
+      <Sheet title={t(`${kind}.add`)} onClose={() => setView('all')}>
+        <NewHolder kind={kind} label={search.trim()} onReady={onReady} />
+      </Sheet>
+    );
+  }
+
+  const views = [
+    { value: 'all', label: t('picker.results') },
+    { value: 'chosen', label: t('picker.chosenOnly', { count: value.length }) },
+  ] as const;
+  return (
+    <Sheet centred title={t(`${kind}.choose`)} closeLabel={t('picker.done')} onClose={onClose}>
+      <SearchBox label={t(`${kind}.search`)} value={search} onSearch={setSearch} />
+      <Segments<ChooserView> options={views} value={view} onChange={setView} />
+      <Notice tone="danger" message={problem} />
+      {view === 'all' ? (
+        <>
+          <HolderSearch kind={kind} search={search} ticked={ticked} onPick={toggle} />
+          <Row>
+            <Button
+              grow
+              variant="outline"
+              icon="check-double"
+              label={t(search ? 'picker.selectMatching' : 'picker.selectAll')}
+              busy={matching.isPending}
+              onPress={selectMatching}
+            />
+            {canAdd && (
+              <Button
+                grow
+                writes
+                variant="outline"
+                icon="plus"
+                label={t(`${kind}.add`)}
+                onPress={() => setView('new')}
+              />
+            )}
+          </Row>
+        </>
+      ) : (
+        <>
+          <ChoiceList choices={chosenMatches} ticked={ticked} onPick={toggle} />
+          <Button
+            variant="outline"
+            icon="times"
+            label={t('picker.clear')}
+            disabled={chosenMatches.length === 0}
+            onPress={() => choose(withoutChosen(value, chosenMatches))}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

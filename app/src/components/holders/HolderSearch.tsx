@@ -1,0 +1,35 @@
+import { holderName, type HolderKind } from '@fleet/core/contract/holders';
+import type { Named } from '@fleet/core/contract/replies';
+import { useHolderList } from '../../hooks/holders';
+import { holderCaption } from '../../utils/holder-draft';
+import { Column } from '../Layout';
+import { Loaded } from '../States';
+import { ChoiceList } from './ChoiceList';
+
+interface Props {
+  kind: HolderKind;
+  search: string;
+  ticked?: ReadonlySet<string>;
+  exceptId?: string;
+  onPick(holder: Named): void;
+}
+
+/** The unarchived holders that match a search, fetched a page at a time. */
+export function HolderSearch({ kind, search, exceptId, ...list }: Props) {
+  const query = useHolderList(kind, { q: search });
+  return (
+    <Column grow>
+      <Loaded query={query}>
+        {(holders) => (
+          <ChoiceList
+            {...list}
+            onEndReached={query.loadMore}
+            choices={holders
+              .filter(({ id }) => id !== exceptId)
+              .map((holder) => ({ id: holder.id, name: holderName(holder), detail: holderCaption(holder) }))}
+          />
+        )}
+      </Loaded>
+    </Column>
+  );
+}

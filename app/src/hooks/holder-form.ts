@@ -1,0 +1,30 @@
+import type { Holder, HolderKind } from '@fleet/core/contract/holders';
+import { useWatch } from 'react-hook-form';
+import { failureDetails } from '../utils/failure';
+import { type HolderDraft, draftSchemaOf } from '../utils/holder-draft';
+import { submitter, useCheckedForm } from './forms';
+import { useSaveHolder } from './holders';
+
+interface Options {
+  kind: HolderKind;
+  /** With none, the form adds a holder. */
+  id?: string;
+  draft: HolderDraft;
+  onSaved(holder: Holder): void;
+}
+
+export function useHolderForm({ kind, id, draft, onSaved }: Options) {
+  const form = useCheckedForm(draftSchemaOf(kind), draft);
+  const save = useSaveHolder(kind, id);
+  const plate = useWatch({ control: form.control, name: 'plate' });
+  const refusedPlate = save.variables && 'plate' in save.variables && save.variables.plate;
+  return {
+    kind,
+    form,
+    submit: submitter(form, async (details) => onSaved(await save.mutateAsync(details))),
+    /** The vehicle that already has the plate that is typed. */
+    existingId: plate.trim() === refusedPlate ? failureDetails(save.error)?.existingId : undefined,
+  };
+}
+
+export type HolderFormState = ReturnType<typeof useHolderForm>;
