@@ -1,3 +1,8 @@
 import type { ScreenTable } from '../../navigation/routes';
+import { EmailLogPage } from '../admin/EmailLogPage';
+import { ReminderForm } from './ReminderForm';
 
-export const messagingScreens: ScreenTable = {};
+export const messagingScreens: ScreenTable = {
+  ReminderForm: { component: ReminderForm, path: 'reminders/edit', needs: ['reminder.edit', 'doc.view'] },
+  EmailLog: { component: EmailLogPage, path: 'admin/email-log', needs: ['admin'] },
+};

@@ -1,0 +1,68 @@
+import { isCalendarDate } from '@fleet/core/calendar';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { LogDays } from '../../hooks/deliveries';
+import type { PagedQuery } from '../../hooks/requests';
+import { useOrganisation } from '../../hooks/session';
+import { DateInput } from '../DateInput';
+import type { GlyphName } from '../Glyph';
+import { Column, Row } from '../Layout';
+import { Page } from '../Page';
+import { PagedList } from '../PagedList';
+import { EmptyCard } from '../States';
+import { Text } from '../Text';
+
+interface Props<Entry> {
+  title: string;
+  icon: GlyphName;
+  /** The hook that reads the log. */
+  useEntries(days: LogDays): PagedQuery<Entry>;
+  renderEntry(entry: Entry): ReactElement;
+}
+
+const dayIn = (typed: string) => (isCalendarDate(typed) ? typed : undefined);
+
+/** A whole screen for a log that is filtered by date. */
+export function DatedLog<Entry extends { id: string }>({
+  title,
+  icon,
+  useEntries,
+  renderEntry,
+}: Props<Entry>) {
+  const { t } = useTranslation('messaging');
+  const { timeZone } = useOrganisation();
+  const [typedFrom, setFrom] = useState('');
+  const [typedTo, setTo] = useState('');
+  const [from, to] = [dayIn(typedFrom), dayIn(typedTo)];
+  const entries = useEntries({ from, to });
+  const filter = (
+    <Column gap={6} style={{ paddingBottom: 4 }}>
+      <Row style={{ alignItems: 'flex-start' }}>
+        <Column grow>
+          <DateInput label={t('log.from')} value={typedFrom} onChange={setFrom} />
+        </Column>
+        <Column grow>
+          <DateInput
+            label={t('log.to')}
+            value={typedTo}
+            onChange={setTo}
+            error={from && to && to < from ? t('log.backwards') : undefined}
+          />
+        </Column>
+      </Row>
+      <Text variant="caption" ink="muted">
+        {t('zone', { timeZone })}
+      </Text>
+    </Column>
+  );
+  return (
+    <Page title={title} pinned={filter} scroll={false}>
+      <PagedList
+        width="form"
+        query={entries}
+        renderItem={renderEntry}
+        empty={<EmptyCard icon={icon} title={t('log.empty')} message={(from ?? to) && t('log.widen')} />}
+      />
+    </Page>
+  );
+}
