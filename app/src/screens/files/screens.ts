@@ -1,3 +1,6 @@
 import type { ScreenTable } from '../../navigation/routes';
+import { FileViewer } from './FileViewer';
 
-export const fileScreens: ScreenTable = {};
+export const fileScreens: ScreenTable = {
+  FileViewer: { component: FileViewer, path: 'files/:fileId', needs: ['doc.view'] },
+};

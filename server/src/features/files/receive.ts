@@ -67,7 +67,8 @@ async function readForm({ readers }: FileServices, request: IncomingMessage, pat
         if (field === 'fileName') names.field = value;
       });
       form.on('file', (field, part, partName = '') => {
-        part.on('error', () => reject(cutOff()));
+        // A failed write, as on a full disk, comes back through the part too, and is not the sender's fault.
+        part.on('error', (error) => reject('syscall' in error ? error : cutOff()));
         if (field !== 'file') return reject(notOneFile());
         names.part = partName;
         readers.warm(kindByName(fileName()));

@@ -187,6 +187,18 @@ describe('an upload that does not go in leaves nothing behind', () => {
     expect([reply.status, reply.body.error.code]).toEqual([507, 'storage_full']);
   });
 
+  it('when writing it fails, which is not blamed on the sender', async () => {
+    const { store } = server.services;
+    const { stagingDir } = store;
+    const reply = await leavingNothing(() => {
+      store.stagingDir = `${stagingDir}/absent`;
+      return sendFile(org, path, 'a.pdf', pdfOfSize(2_000_000)).finally(
+        () => (store.stagingDir = stagingDir),
+      );
+    });
+    expect(reply.status).toBe(500);
+  });
+
   it('when its document is deleted while it arrives', async () => {
     const doomed = await org.addDocument();
     const { store } = server.services;

@@ -1,0 +1,8 @@
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+});
+
+module.exports = { projects: ['ios', 'android'].map(onPhone), testTimeout: 60_000 };

@@ -1,0 +1,43 @@
+import type { DocumentFile } from '@fleet/core/contract/files';
+import { firstCheck } from '@fleet/core/uploads';
+import { getRandomBytes } from 'expo-crypto';
+import { useState } from 'react';
+import type { PickedFile } from '../services/picked-file';
+import { type Attachment, startUploads } from '../store/uploads';
+
+// A browser has no `randomUUID` on a plain-HTTP address.
+export const toAttachments = (files: PickedFile[]): Attachment[] =>
+  files.map((file) => ({ key: getRandomBytes(16).join('-'), file }));
+
+/** Gives each file the first check. Only those that pass count towards the ten. */
+export function checkInTurn(attachments: Attachment[], filesSoFar: number): Attachment[] {
+  let count = filesSoFar;
+  return attachments.map(({ key, file }) => {
+    const fault = firstCheck(file.name, file.sizeBytes, count);
+    if (!fault) count++;
+    return { key, file, fault };
+  });
+}
+
+/** The files of a form. They are held until it is saved, so that a file's failure never costs the record. */
+export function useAttachments(saved: DocumentFile[]) {
+  const [held, setHeld] = useState<Attachment[]>([]);
+  const picked = checkInTurn(held, saved.length);
+  return {
+    saved,
+    picked,
+    hasPicked: picked.length > 0,
+    add(files: PickedFile[]) {
+      const added = toAttachments(files);
+      setHeld((before) => [...before, ...added]);
+    },
+    remove: (key: string) => setHeld((before) => before.filter((attachment) => attachment.key !== key)),
+    /** Call it once the document is saved. Document Detail shows how the files fare. */
+    uploadTo(documentId: string) {
+      startUploads(documentId, picked);
+      setHeld([]);
+    },
+  };
+}
+
+export type Attachments = ReturnType<typeof useAttachments>;

@@ -1,0 +1,44 @@
+import type { ParamsOf, Route } from '@fleet/core/contract/route';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { addressOf, freshToken } from '../api/client';
+import { onSessionEnd } from '../store/session';
+
+export interface Download<R extends Route> {
+  route: R;
+  params: ParamsOf<R>;
+  fileName: string;
+  mimeType: string;
+}
+
+/** What saving means here: the share sheet on a phone, a download in a browser. */
+export const SAVING: 'openElsewhere' | 'download' = 'openElsewhere';
+
+const downloads = () => new Directory(Paths.cache, 'downloads');
+
+// Phones allow a name 255 bytes, and a letter takes up to 3. These signs would be read as parts of an address.
+const nameOnDisk = (name: string) =>
+  name.replace(/[/\\:*?"<>|%#[\]{}^`]/g, '_').replace(/^(.{60}).+(\.\w+)$/u, '$1$2');
+
+/** Downloads a route as the signed-in user, and offers the file to other apps. */
+export async function saveFile<R extends Route>({
+  route,
+  params,
+  fileName,
+  mimeType,
+}: Download<R>): Promise<void> {
+  const headers = { Authorization: `Bearer ${await freshToken()}` };
+  const folder = downloads();
+  folder.create({ idempotent: true });
+  const target = new File(folder, nameOnDisk(fileName));
+  const { uri } = await File.downloadFileAsync(addressOf(route, { params }), target, {
+    headers,
+    idempotent: true,
+  });
+  await shareAsync(uri, { mimeType, dialogTitle: fileName });
+}
+
+onSessionEnd(() => {
+  const folder = downloads();
+  if (folder.exists) folder.delete();
+});

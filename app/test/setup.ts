@@ -1,0 +1,15 @@
+import 'react-native-gesture-handler/jestSetup';
+import '../src/i18n';
+
+// Native modules that jest-expo does not stand in for, with their makers' own mocks.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// A font would load after the first render, outside `act`.
+jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
