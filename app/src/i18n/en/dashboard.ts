@@ -1,1 +1,45 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  alarm: {
+    title_one: '1 document has expired',
+    title_other: '{{count}} documents have expired',
+    action: 'See what needs renewing',
+  },
+  tile: '{{status}}: {{count}}',
+  missing: {
+    title: 'Missing paperwork',
+    vehicle_one: '1 vehicle',
+    vehicle_other: '{{count}} vehicles',
+    driver_one: '1 driver',
+    driver_other: '{{count}} drivers',
+    label: '{{holders}} missing paperwork',
+  },
+  soonest: {
+    title: 'Expiring next',
+    all: 'See all',
+    none: 'No expiries are coming up. Documents that you add or renew show here.',
+    outdated: 'Connect to the server to see which documents expire next.',
+  },
+  outlook: {
+    title: 'The next 12 months',
+    total_one: '1 expiry',
+    total_other: '{{count}} expiries',
+    month: '{{month}} {{year}}: {{expiries}}',
+  },
+  empty: {
+    title: 'Add your first vehicle or document',
+    message: 'Each document shows as Active, Expiring Soon or Expired, and this page keeps the count.',
+    readOnly: 'Your role cannot add them. They will show here once a colleague has.',
+  },
+  organisation: {
+    title: 'Organisation',
+    name: 'Name',
+    timeZone: 'Time zone',
+    timeThere: 'It is {{time}} on {{date}} there. Statuses change at its midnight.',
+    soonDays: 'Days that count as Expiring Soon',
+    soonDaysHint: 'A document is Expiring Soon from this many days before its expiry date.',
+    preview: 'Counts with these settings',
+    was: 'Was {{count}}',
+    same: 'No change',
+    saved: 'Organisation saved',
+  },
+} as const;

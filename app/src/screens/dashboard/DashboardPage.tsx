@@ -1,3 +1,71 @@
+import type { DashboardSummary } from '@fleet/core/contract/dashboard';
+import { countByStatus } from '@fleet/core/status';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Column, Row } from '../../components/Layout';
 import { Page } from '../../components/Page';
+import { QuickAdd } from '../../components/QuickAdd';
+import { Loaded } from '../../components/States';
+import { useDashboardSummary } from '../../hooks/dashboard';
+import { useSignedInUser } from '../../hooks/session';
+import { docksQuickAdd, tabsFor } from '../../navigation/tabs';
+import { useStatusWindow } from '../../store/status-window';
+import { CARD_GAP } from '../../theme/sizes';
+import { AlarmStrip } from './AlarmStrip';
+import { FirstSteps } from './FirstSteps';
+import { Masthead, SettingsAvatar } from './Masthead';
+import { MissingPaperwork } from './MissingPaperwork';
+import { MonthChart } from './MonthChart';
+import { SoonestCard } from './SoonestCard';
+import { StatusTiles } from './StatusTiles';
 
-export const DashboardPage = () => <Page title="DashboardPage" />;
+const TWO_COLUMNS_FROM = 900;
+
+function Overview({ summary: { expiries, soonest, missing } }: { summary: DashboardSummary }) {
+  // Counted here, so that the figures move at midnight with no server.
+  const counts = countByStatus(expiries, useStatusWindow());
+  const wide = useWindowDimensions().width >= TWO_COLUMNS_FROM;
+  const next = <SoonestCard documents={soonest} comingCount={counts.active + counts.expiringSoon} />;
+  const gaps = <MissingPaperwork missing={missing} />;
+  const chart = <MonthChart expiries={expiries} />;
+  return (
+    <>
+      <AlarmStrip expired={counts.expired} />
+      <StatusTiles counts={counts} />
+      {wide ? (
+        <Row gap={CARD_GAP} style={styles.columns}>
+          <Column grow>{next}</Column>
+          <Column grow gap={CARD_GAP}>
+            {gaps}
+            {chart}
+          </Column>
+        </Row>
+      ) : (
+        <>
+          {gaps}
+          {next}
+          {chart}
+        </>
+      )}
+    </>
+  );
+}
+
+export function DashboardPage() {
+  const query = useDashboardSummary();
+  const docked = docksQuickAdd(tabsFor(useSignedInUser().permissions).length);
+  return (
+    <Page
+      width="list"
+      title={<Masthead />}
+      actions={<SettingsAvatar />}
+      floating={!docked && <QuickAdd />}
+      onRefresh={query.refetch}
+    >
+      <Loaded query={query}>
+        {(summary) => (summary.empty ? <FirstSteps /> : <Overview summary={summary} />)}
+      </Loaded>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ columns: { alignItems: 'flex-start' } });

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button';
+import { useQuickAddOptions } from '../../components/QuickAdd';
+import { EmptyCard } from '../../components/States';
+
+export function FirstSteps() {
+  const { t } = useTranslation(['dashboard', 'common']);
+  const options = useQuickAddOptions();
+  const steps = ['vehicle', 'document'].flatMap((step) => options.filter(({ name }) => name === step));
+  return (
+    <EmptyCard
+      icon="truck"
+      title={t('empty.title')}
+      message={t(steps.length > 0 ? 'empty.message' : 'empty.readOnly')}
+    >
+      {steps.map(({ name, icon, open }, index) => (
+        <Button
+          key={name}
+          writes
+          variant={index === 0 ? 'primary' : 'outline'}
+          icon={icon}
+          label={t(`common:quickAdd.${name}`)}
+          onPress={open}
+          style={styles.step}
+        />
+      ))}
+    </EmptyCard>
+  );
+}
+
+const styles = StyleSheet.create({ step: { alignSelf: 'stretch' } });
