@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { vault } from '../services/vault';
 
 const VAULT_KEY = 'fleet.session';
+const BIOMETRIC_KEY = 'fleet.biometric-user';
 
 /** With how far the server's clock is ahead of this device's. */
 export type HeldSession = Session & { clockSkewMs?: number };
@@ -39,10 +40,21 @@ export async function endSession(): Promise<void> {
   await vault.erase(VAULT_KEY);
 }
 
+/** Whether this user has switched biometric login on, on this device. */
+export const locksFor = async (userId: string): Promise<boolean> =>
+  (await vault.read(BIOMETRIC_KEY)) === userId;
+
+export const chooseLock = (userId: string, locks: boolean): Promise<void> =>
+  locks ? vault.write(BIOMETRIC_KEY, userId) : vault.erase(BIOMETRIC_KEY);
+
 export async function restoreSession(): Promise<void> {
   const stored = await vault.read(VAULT_KEY);
-  if (stored) useSessionStore.setState({ session: JSON.parse(stored) as HeldSession });
+  if (!stored) return;
+  const session = JSON.parse(stored) as HeldSession;
+  useSessionStore.setState({ session, locked: await locksFor(session.user.id) });
 }
+
+export const unlockSession = (): void => useSessionStore.setState({ locked: false });
 
 /** Calls back whenever a user's session ends or gives way to another's: the moment to wipe what they saw. */
 export const onSessionEnd = (wipe: () => void): (() => void) =>

@@ -1,0 +1,22 @@
+import { type Control, type FieldValues, useFormState } from 'react-hook-form';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+
+interface Props<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  label: string;
+  variant?: 'destructive';
+  writes?: boolean;
+  onPress(): void;
+}
+
+/** A form's button, under any refusal that belongs to no field. */
+export function SubmitRow<Values extends FieldValues, Output>({ control, ...button }: Props<Values, Output>) {
+  const { errors, isSubmitting } = useFormState({ control });
+  return (
+    <>
+      <Notice tone="danger" message={errors.root?.message} />
+      <Button {...button} busy={isSubmitting} />
+    </>
+  );
+}

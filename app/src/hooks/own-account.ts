@@ -1,0 +1,85 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ownAccountCalls } from '../api/accounts';
+import { i18next } from '../i18n';
+import { checkBiometrics, hasBiometrics } from '../services/biometrics';
+import { askToLocate, mayLocate } from '../services/whereabouts';
+import { showToast } from '../store/notices';
+import { chooseLock, endSession, heldSession, locksFor, unlockSession } from '../store/session';
+import { useSignInState } from '../store/sign-in';
+import { useWrite } from './requests';
+import { useSignedInUser } from './session';
+
+const MAX_FAILURES = 3;
+
+const promptForBiometrics = () =>
+  checkBiometrics(i18next.t('accounts:unlock.prompt'), i18next.t('accounts:unlock.cancel'));
+
+/** This device forgets the session even when the server cannot be told. */
+async function signOut(): Promise<void> {
+  await ownAccountCalls.signOut().catch(() => undefined);
+  await endSession();
+}
+
+export const useSignOut = () => useMutation({ mutationFn: signOut });
+
+export const changeOwnPassword = ownAccountCalls.changePassword;
+
+export async function eraseOwnData(body: { password: string }): Promise<void> {
+  await ownAccountCalls.erase(body);
+  useSignInState.setState({ notice: { tone: 'success', message: i18next.t('accounts:settings.erased') } });
+  await endSession();
+}
+
+export function useBiometricLogin() {
+  const { t } = useTranslation('accounts');
+  const { id } = useSignedInUser();
+  const { data } = useQuery({
+    queryKey: ['biometrics'],
+    queryFn: async () => ({ available: await hasBiometrics(), enabled: await locksFor(id) }),
+    staleTime: 0,
+  });
+  const change = useWrite(async (enabled: boolean) => {
+    if (enabled && (await promptForBiometrics()) !== 'passed') {
+      return showToast(t('settings.biometricRefused'), 'danger');
+    }
+    await ownAccountCalls.recordBiometrics(enabled);
+    await chooseLock(id, enabled);
+  });
+  return { available: false, enabled: false, ...data, change };
+}
+
+export function useLocationConsent() {
+  const { t } = useTranslation('accounts');
+  const consent = useQuery({ queryKey: ['location-consent'], queryFn: mayLocate, staleTime: 0 });
+  // Once a permission is given or refused, only the system can change it.
+  const change = useWrite(async () => {
+    if (consent.data || !(await askToLocate())) showToast(t('settings.locationElsewhere'));
+  });
+  return { allowed: consent.data ?? false, change };
+}
+
+/** Prompts once by itself. Unavailable biometrics, or three failures, lead to the password. */
+export function useUnlock() {
+  const [failures, setFailures] = useState(0);
+
+  function fallBack(message?: string): Promise<void> {
+    const email = heldSession()?.user.email ?? '';
+    useSignInState.setState({ email, notice: message ? { tone: 'warning', message } : null });
+    return signOut();
+  }
+
+  const attempt = useMutation({
+    async mutationFn() {
+      const outcome = await promptForBiometrics().catch(() => 'unavailable' as const);
+      if (outcome === 'passed') unlockSession();
+      else if (outcome === 'failed' && failures + 1 < MAX_FAILURES) setFailures(failures + 1);
+      else if (outcome !== 'dismissed') await fallBack(i18next.t('accounts:signIn.biometricsFailed'));
+    },
+  });
+  const firstAttempt = useRef(attempt.mutate);
+  useEffect(() => firstAttempt.current(), []);
+
+  return { attempt, hasFailed: failures > 0, choosePassword: () => fallBack() };
+}

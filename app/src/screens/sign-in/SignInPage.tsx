@@ -1,0 +1,56 @@
+import { credentialFields } from '@fleet/core/contract/sessions';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmailInput, PasswordInput } from '../../components/accounts/CredentialFields';
+import { EntryFrame } from '../../components/accounts/EntryFrame';
+import { SubmitRow } from '../../components/accounts/SubmitRow';
+import { Button } from '../../components/Button';
+import { Column } from '../../components/Layout';
+import { Notice } from '../../components/Notice';
+import { Spinner } from '../../components/States';
+import { Text } from '../../components/Text';
+import { submitter, useCheckedForm } from '../../hooks/forms';
+import { useApprovedSignIn, useEntryOptions } from '../../hooks/sign-in';
+import type { ScreenProps } from '../../navigation/routes';
+import { useSignInState } from '../../store/sign-in';
+
+export function SignInPage({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation('accounts');
+  const { email, notice } = useSignInState();
+  const options = useEntryOptions();
+  const { signIn, waiting, stopWaiting } = useApprovedSignIn();
+  const form = useCheckedForm(credentialFields, { email, password: '' });
+  const { control, setValue } = form;
+  const submit = submitter(form, signIn);
+  useEffect(() => setValue('email', email), [email, setValue]);
+
+  if (waiting) {
+    return (
+      <EntryFrame title={t('waiting.title')} message={t('waiting.body')}>
+        <Spinner />
+        <Text variant="small" ink="muted" centred>
+          {t('waiting.limit')}
+        </Text>
+        <Button variant="outline" label={t('waiting.cancel')} onPress={stopWaiting} />
+      </EntryFrame>
+    );
+  }
+  return (
+    <EntryFrame>
+      <Notice {...notice} />
+      <EmailInput control={control} name="email" onSubmitEditing={() => form.setFocus('password')} />
+      <PasswordInput control={control} name="password" returnKeyType="go" onSubmitEditing={submit} />
+      <SubmitRow control={control} label={t('signIn.submit')} onPress={submit} />
+      <Column>
+        <Button
+          variant="link"
+          label={t('signIn.forgot')}
+          onPress={() => navigation.navigate('ForgottenPassword')}
+        />
+        {options.data?.openSignUp && (
+          <Button variant="link" label={t('signIn.signUp')} onPress={() => navigation.navigate('SetUp')} />
+        )}
+      </Column>
+    </EntryFrame>
+  );
+}
