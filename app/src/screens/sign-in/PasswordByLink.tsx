@@ -1,4 +1,5 @@
 import { linkRoutes } from '@fleet/core/contract/sessions';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { PasswordInput } from '../../components/accounts/CredentialFields';
 import { EntryFrame } from '../../components/accounts/EntryFrame';
@@ -16,7 +17,8 @@ import { BackToSignIn } from './BackToSignIn';
 const PURPOSES = { Invitation: 'invitation', PasswordReset: 'reset', Recovery: 'recovery' } as const;
 const passwordFields = linkRoutes.resetPassword.body.pick({ password: true });
 
-export function PasswordByLink({ route, navigation }: ScreenProps<keyof typeof PURPOSES>) {
+export function PasswordByLink({ route }: Pick<ScreenProps<keyof typeof PURPOSES>, 'route'>) {
+  const { dispatch } = useNavigation();
   const { t } = useTranslation('accounts');
   const purpose = PURPOSES[route.name];
   const token = route.params?.token ?? '';
@@ -28,7 +30,7 @@ export function PasswordByLink({ route, navigation }: ScreenProps<keyof typeof P
     if (purpose !== 'reset') return;
     const notice = { tone: 'success', message: t('signIn.passwordReset') } as const;
     useSignInState.setState({ email: holder?.email ?? '', notice });
-    navigation.popTo('SignIn');
+    dispatch(StackActions.popTo('SignIn'));
   });
   const isDead = !token || failureDetails(link.error)?.code === 'gone';
 

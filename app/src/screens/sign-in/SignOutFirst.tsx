@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -5,14 +6,11 @@ import { Page } from '../../components/Page';
 import { EmptyCard } from '../../components/States';
 import { useSignOut } from '../../hooks/own-account';
 import { useSignedInUser } from '../../hooks/session';
-import type { ScreenProps } from '../../navigation/routes';
 import { useSignInState } from '../../store/sign-in';
 
 /** What a single-use link shows to someone who is signed in. Signing out leaves its address open. */
-export function SignOutFirst({
-  route,
-  navigation,
-}: ScreenProps<'SetUp' | 'Invitation' | 'PasswordReset' | 'Recovery'>) {
+export function SignOutFirst({ route }: { route: { params?: { token?: string } } }) {
+  const navigation = useNavigation();
   const { t } = useTranslation('accounts');
   const { email } = useSignedInUser();
   const signOut = useSignOut();
