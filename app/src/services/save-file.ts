@@ -1,4 +1,4 @@
-import type { ParamsOf, Route } from '@fleet/core/contract/route';
+import type { ParamsOf, QueryOf, Route } from '@fleet/core/contract/route';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { addressOf, freshToken } from '../api/client';
@@ -7,6 +7,7 @@ import { onSessionEnd } from '../store/session';
 export interface Download<R extends Route> {
   route: R;
   params: ParamsOf<R>;
+  query?: Partial<QueryOf<R>>;
   fileName: string;
   mimeType: string;
 }
@@ -24,6 +25,7 @@ const nameOnDisk = (name: string) =>
 export async function saveFile<R extends Route>({
   route,
   params,
+  query,
   fileName,
   mimeType,
 }: Download<R>): Promise<void> {
@@ -31,7 +33,7 @@ export async function saveFile<R extends Route>({
   const folder = downloads();
   folder.create({ idempotent: true });
   const target = new File(folder, nameOnDisk(fileName));
-  const { uri } = await File.downloadFileAsync(addressOf(route, { params }), target, {
+  const { uri } = await File.downloadFileAsync(addressOf(route, { params, query }), target, {
     headers,
     idempotent: true,
   });
