@@ -13,3 +13,9 @@ jest.mock(
 
 // A font would load after the first render, outside `act`.
 jest.mock('expo-font', () => ({ isLoaded: () => true, loadAsync: async () => {} }));
+
+// A phone's own. Node's cannot hold a part that names a file by its address.
+global.FormData = require('react-native/Libraries/Network/FormData').default;
+
+// The stack navigator reads this at import, which prints a notice of deprecation in every test file.
+Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
