@@ -12,3 +12,5 @@ export const changeFilters = (change: ListFilters): void =>
   useDocumentFilters.setState(({ filters }) => ({ filters: { ...filters, ...change } }));
 
 onSessionEnd(() => replaceFilters({}));
+
+export const isFiltered = (filters: ListFilters): boolean => Object.values(filters).some(Boolean);

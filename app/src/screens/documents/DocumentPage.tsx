@@ -1,0 +1,137 @@
+import type { DocumentDetail, DocumentSummary } from '@fleet/core/contract/documents';
+import { statusOf } from '@fleet/core/status';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ExpiryBadge } from '../../components/ExpiryBadge';
+import { DocumentFiles } from '../../components/files/DocumentFiles';
+import { Card, Column, Row } from '../../components/Layout';
+import { Page } from '../../components/Page';
+import { DocumentReminders } from '../../components/reminders/DocumentReminders';
+import { EmptyCard, Loaded } from '../../components/States';
+import { Text } from '../../components/Text';
+import { useCachedRow, useDocument } from '../../hooks/documents';
+import { useOpenDocuments } from '../../hooks/open-documents';
+import { useOrganisation } from '../../hooks/session';
+import type { ScreenProps } from '../../navigation/routes';
+import { useStatusWindow } from '../../store/status-window';
+import { CallFailure } from '../../utils/failure';
+import { holdersLabel } from '../../utils/holders-label';
+import { spellInstant } from '../../utils/instants';
+import { DeleteDocument, DocumentActions } from './DocumentActions';
+import { LinkedHolders } from './LinkedHolders';
+import { Standing } from './Standing';
+import { ValidityBar } from './ValidityBar';
+import { VersionChain } from './VersionChain';
+
+function Summary({ document }: { document: DocumentSummary }) {
+  const subtitle = [document.typeName, holdersLabel(document)].filter(Boolean).join(' · ');
+  return (
+    <Card testID="document-summary">
+      <Column gap={4}>
+        <Text variant="title" role="heading" aria-level={2} selectable>
+          {document.title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" ink="muted">
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <ExpiryBadge expiryDate={document.expiryDate} />
+      <ValidityBar period={document} />
+    </Card>
+  );
+}
+
+function Details({ document }: { document: DocumentSummary & Partial<DocumentDetail> }) {
+  const { t } = useTranslation('documents');
+  const { timeZone } = useOrganisation();
+  const facts = [
+    ['number', document.number],
+    ['category', document.categoryName],
+    ['type', document.typeName],
+    ['updatedAt', spellInstant(document.updatedAt, timeZone)],
+  ] as const;
+  return (
+    <Card heading={t('page.details')}>
+      {facts.map(
+        ([field, value]) =>
+          value !== undefined && (
+            <Row key={field} spread gap={16}>
+              <Text variant="small" ink="muted" style={{ flexShrink: 0 }}>
+                {t(`field.${field}`)}
+              </Text>
+              <Text ink={value ? 'text' : 'muted'} selectable style={{ textAlign: 'right', minWidth: 0 }}>
+                {value ?? t('field.blank')}
+              </Text>
+            </Row>
+          ),
+      )}
+      {!!document.notes && (
+        <Column gap={4}>
+          <Text variant="small" ink="muted">
+            {t('field.notes')}
+          </Text>
+          <Text selectable>{document.notes}</Text>
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+function Gone() {
+  const { t } = useTranslation('documents');
+  const openDocuments = useOpenDocuments();
+  return (
+    <EmptyCard icon="file" tone="neutral" title={t('page.gone')} message={t('page.goneHint')}>
+      <Button label={t('page.seeDocuments')} onPress={() => openDocuments({})} />
+    </EmptyCard>
+  );
+}
+
+export function DocumentPage({ route, navigation }: ScreenProps<'DocumentPage'>) {
+  const { id } = route.params;
+  const { t } = useTranslation('documents');
+  const window = useStatusWindow();
+  const query = useDocument(id);
+  const row = useCachedRow(id);
+  const document = query.data ?? row;
+  const isGone = query.error instanceof CallFailure && query.error.status === 404;
+  const openVersion = (versionId: string) => navigation.push('DocumentPage', { id: versionId });
+
+  if (isGone) {
+    return (
+      <Page title={t('page.title')}>
+        <Gone />
+      </Page>
+    );
+  }
+  return (
+    <Page key={id} title={t('page.title')} onRefresh={query.refetch}>
+      {document && (
+        <>
+          <Standing document={document} versions={query.data?.versions} onOpen={openVersion} />
+          <Summary document={document} />
+          <DocumentActions
+            document={document}
+            due={document.current && statusOf(document.expiryDate, window) !== 'active'}
+          />
+          <Details document={document} />
+        </>
+      )}
+      <Loaded query={query}>
+        {(whole) => (
+          <>
+            <Card heading={t('page.files')}>
+              <DocumentFiles documentId={id} files={whole.files} />
+            </Card>
+            <LinkedHolders document={whole} />
+            <DocumentReminders documentId={id} current={whole.current} />
+            <VersionChain document={whole} onOpen={openVersion} />
+            <DeleteDocument document={whole} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}
