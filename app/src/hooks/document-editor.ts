@@ -9,7 +9,7 @@ import { type DocumentDraft, type DocumentValues, draftOf, requestOf } from '../
 import { type DocumentPart, fieldsOfPart } from '../utils/document-merge';
 import { failureDetails } from '../utils/failure';
 import { type Overtaken, saveOver, type StoredDocument } from '../utils/save-over';
-import { useAttachments } from './attachments';
+import { useAttachments } from './useAttachments';
 import { documentKey } from './documents';
 import { submitter, useCheckedForm, useDiscardGuard } from './forms';
 import { useWrite } from './requests';

@@ -38,7 +38,7 @@ export function FilterSheet({ filters, onClose }: { filters: ListFilters; onClos
       <Segments
         options={SCOPES.map((value) => ({ value, label: t(`list.scope.${value}`) }))}
         value={scope}
-        onChange={setScope}
+        onChange={(chosen) => setScope(chosen)}
       />
       <Text variant="caption" ink="muted">
         {t('list.scopeHint')}
