@@ -3,6 +3,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { queryCache } from '../api/query-cache';
+import { openOfflineCache } from '../services/offline-cache';
 import { restoreScheme } from '../store/appearance';
 import { setOnline } from '../store/connection';
 import { restoreSession } from '../store/session';
@@ -28,7 +29,8 @@ function followDevice(): () => void {
 export function useStartUp(): boolean {
   const [ready, setReady] = useState(false);
   useEffect(() => {
-    void Promise.allSettled([restoreScheme(), restoreSession()]).then(() => setReady(true));
+    const account = restoreSession().finally(() => openOfflineCache(queryCache));
+    void Promise.allSettled([restoreScheme(), account]).then(() => setReady(true));
   }, []);
   useEffect(followDevice, []);
   useEffect(followMidnight, []);
