@@ -38,7 +38,7 @@ export const dashboard = {
     soonDays: 'Days that count as Expiring Soon',
     soonDaysHint: 'A document is Expiring Soon from this many days before its expiry date.',
     preview: 'Counts with these settings',
-    was: 'Was {{count}}',
+    now: 'Currently {{count}}',
     same: 'No change',
     saved: 'Organisation saved',
   },

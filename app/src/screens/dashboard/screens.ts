@@ -1,3 +1,6 @@
 import type { ScreenTable } from '../../navigation/routes';
+import { OrganisationForm } from './OrganisationForm';
 
-export const dashboardScreens: ScreenTable = {};
+export const dashboardScreens: ScreenTable = {
+  OrganisationSettings: { component: OrganisationForm, path: 'admin/organisation', needs: ['admin'] },
+};
