@@ -81,7 +81,16 @@ export function wallTimeAt(instant: Date, timeZone: string): WallTime {
   };
 }
 
-export const dateAt = (instant: Date, timeZone: string): CalendarDate => wallTimeAt(instant, timeZone).date;
+let lastAsked = { minute: NaN, timeZone: '', date: '' };
+
+/** It remembers its last answer, which holds for the minute: every request asks, and Intl is slow. */
+export function dateAt(instant: Date, timeZone: string): CalendarDate {
+  const minute = Math.floor(instant.getTime() / MINUTE_MS);
+  if (minute !== lastAsked.minute || timeZone !== lastAsked.timeZone) {
+    lastAsked = { minute, timeZone, date: wallTimeAt(instant, timeZone).date };
+  }
+  return lastAsked.date;
+}
 
 const asUtc = ({ date, time }: WallTime) => Date.parse(`${date}T${time}:00Z`);
 

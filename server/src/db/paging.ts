@@ -5,6 +5,9 @@ import { invalid } from '../refusal';
 
 export const badCursor = () => invalid('cursor', 'Use a cursor from an earlier page of this list');
 
+/** As a literal: SQLite plans a statement afresh each time that its limit is bound. */
+export const oneMoreThan = (limit: number) => sql.lit(limit + 1);
+
 /** A page from rows that were fetched with a limit of one more than is shown. */
 export function toPage<Row>(rows: Row[], limit: number, cursorOf: (row: Row) => string): Paged<Row> {
   const items = rows.slice(0, limit);
@@ -34,10 +37,7 @@ export async function fetchPage<Schema, From extends keyof Schema, Row extends {
   { cursor, limit }: PageQuery,
 ): Promise<Paged<Row>> {
   const [column, id] = [sql.ref(`${table}.${by}`), sql.ref(`${table}.id`)];
-  let page = query
-    .orderBy(column, direction)
-    .orderBy(id, direction)
-    .limit(limit + 1);
+  let page = query.orderBy(column, direction).orderBy(id, direction).limit(oneMoreThan(limit));
   if (cursor) {
     const position = /^([\da-f-]{36})([^\0]*)$/.exec(Buffer.from(cursor, 'base64url').toString());
     if (!position) throw badCursor();

@@ -7,6 +7,7 @@ import {
   SqliteDialect,
   type SqliteDialectConfig,
   SqliteDriver,
+  type SqliteStatement,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import type { Db, Tables } from './schema';
@@ -51,6 +52,27 @@ function switchToWal(file: Database.Database): void {
   }
 }
 
+/** Rows come over as arrays and become objects here, which is twice as quick as having the driver make them. */
+function withQuickRows(statement: Database.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement.columns().map(({ name }) => name);
+  const blank = Object.fromEntries(names.map((name): [string, unknown] => [name, null]));
+  function toRow(values: unknown) {
+    const row = { ...blank };
+    for (let at = 0; at < names.length; at++) row[names[at] as string] = (values as unknown[])[at];
+    return row;
+  }
+  statement.raw();
+  return {
+    reader: true,
+    run: (parameters) => statement.run(parameters),
+    all: (parameters) => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 export function openSqlite(path: string): Db {
   const file = new Database(path, { timeout: LOCK_WAIT_MS });
   switchToWal(file);
@@ -59,10 +81,13 @@ export function openSqlite(path: string): Db {
   // Erased text, such as a sent message's link, leaves its page too.
   file.pragma('secure_delete = FAST');
 
+  // Up to 128 MB, taken as pages are read.
+  file.pragma('cache_size = -131072');
+
   // Kysely prepares on every call, which costs more than most of our queries do.
-  const statements = new LRUCache<string, Database.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => file.prepare(text),
+    memoMethod: (text) => withQuickRows(file.prepare(text)),
   });
   const database = { prepare: (text: string) => statements.memo(text), close: () => void file.close() };
 

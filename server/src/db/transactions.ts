@@ -1,19 +1,9 @@
 import type { Actor } from '../actor';
 import { fromJson, type Json, toJson } from './columns';
-import { type Db, isPostgres, type Trx } from './schema';
+import type { Db, Trx } from './schema';
+import { writeIn } from './write-queue';
 
-/**
- * A transaction that has the organisation to itself, so that what it checks stays true until it commits.
- * SQLite has one writer anyway. Inside, use only `trx`, and do no file or network I/O.
- */
-export function writeIn<Result>(db: Db, orgId: string, work: (trx: Trx) => Promise<Result>): Promise<Result> {
-  return db.transaction().execute(async (trx) => {
-    if (isPostgres(db)) {
-      await trx.selectFrom('organisations').select('id').where('id', '=', orgId).forNoKeyUpdate().execute();
-    }
-    return work(trx);
-  });
-}
+export { writeIn };
 
 /** The reply that this user already got for the request's `Idempotency-Key`, if any. */
 export async function earlierReply<Reply>(db: Db, { userId, requestKey }: Actor): Promise<Reply | undefined> {

@@ -2,7 +2,7 @@ import swagger from '@fastify/swagger';
 import { refusalReply } from '@fleet/core/contract/replies';
 import type { Route } from '@fleet/core/contract/route';
 import type { FastifyInstance, FastifySchema } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import packageJson from '../../../package.json';
 import { notFound } from '../refusal';
@@ -39,7 +39,12 @@ export async function serveApi(
   endpoints: Endpoint[],
 ): Promise<void> {
   api.setValidatorCompiler(validatorCompiler);
-  api.setSerializerCompiler(serializerCompiler);
+  // Parsing drops every field that a reply's schema does not name.
+  api.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (content) =>
+        JSON.stringify(schema.parse(content)),
+  );
   api.decorateRequest('actor', undefined);
   api.setNotFoundHandler(() => Promise.reject(notFound('route')));
 

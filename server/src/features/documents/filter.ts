@@ -90,7 +90,7 @@ export function matchingDocuments(
   const insideFiles = words.some((word) => isIndexable(word) || /\P{ASCII}/u.test(word));
   const columns = insideFiles ? ['documents.searchText', 'documents.fileWords'] : ['documents.searchText'];
   for (const word of words.filter((each) => !indexed.includes(each))) {
-    query = query.where((eb) => eb.or(columns.map((column) => contains(column, word))));
+    query = query.where((eb) => eb.or(columns.map((column) => contains(db, column, word))));
   }
   return { query, orderColumn: source.orderColumn };
 }

@@ -4,7 +4,7 @@ import type { Paged } from '@fleet/core/contract/replies';
 import { containsWords, searchWords } from '@fleet/core/search';
 import { sql } from 'kysely';
 import type { Actor } from '../../actor';
-import { badCursor, mapPage, toPage } from '../../db/paging';
+import { badCursor, mapPage, oneMoreThan, toPage } from '../../db/paging';
 import type { Db } from '../../db/schema';
 import { expirySpanOf, matchingDocuments, SHELVES } from './filter';
 import { keyRangeOf } from './sort-key';
@@ -31,7 +31,7 @@ export async function listDocuments(
     const shelf = selectSummaries(query)
       .$if(words.length > 0, (search) => search.select('documents.searchText'))
       .orderBy(sql.ref(orderColumn))
-      .limit(limit + 1);
+      .limit(oneMoreThan(limit));
     rows.push(...(await shelf.execute()));
   }
   rows.sort((first, second) => first.sortKey - second.sortKey);

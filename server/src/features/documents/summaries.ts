@@ -31,13 +31,35 @@ export const selectSummaries = (query: DocumentQuery) =>
       'updatedAt',
     ]);
 
+// Field by field: spreading rows into one another took a fifth of a list's time.
 export function toSummary(row: SummaryRow, window: StatusWindow, earlierPeriods?: Period[]): DocumentSummary {
+  const links = fromJson(row.linkSummary);
   const current = row.isCurrent === 1;
-  return Object.assign(fromJson(row.linkSummary), row, {
+  return {
+    id: row.id,
+    orgId: row.orgId,
+    title: row.title,
+    categoryId: row.categoryId,
+    typeId: row.typeId,
+    typeName: row.typeName,
+    number: row.number,
+    notes: row.notes,
+    issueDate: row.issueDate,
+    expiryDate: row.expiryDate,
+    replacesId: row.replacesId,
+    replacedById: row.replacedById,
+    createdBy: row.createdBy,
+    updatedAt: row.updatedAt,
+    vehicleId: links.vehicleId,
+    driverId: links.driverId,
+    extraVehicleIds: links.extraVehicleIds,
+    extraDriverIds: links.extraDriverIds,
+    vehiclePlate: links.vehiclePlate,
+    driverName: links.driverName,
     current,
     status: statusOf(row.expiryDate, window),
     daysLeft: daysLeftUntil(row.expiryDate, window),
     awaitingStart: current && isAwaitingStart(row, earlierPeriods ?? [], window.today),
     earlierPeriods,
-  });
+  };
 }

@@ -42,7 +42,7 @@ function matchingHolders(db: Db, { orgId, window }: Actor, kind: HolderKind, fil
     .where('orgId', '=', orgId)
     .where('kind', '=', kind)
     .where('archived', '=', toFlag(filters.archived ?? false));
-  for (const word of searchWords(filters.q ?? '')) query = query.where(contains('searchText', word));
+  for (const word of searchWords(filters.q ?? '')) query = query.where(contains(db, 'searchText', word));
   if (filters.missing) query = query.where(lacksSomething);
   return filters.attention ? query.where(needsAttention(window)) : query;
 }
