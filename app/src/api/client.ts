@@ -6,7 +6,7 @@ import { i18next } from '../i18n';
 import { serverUrl } from '../services/server-address';
 import { setOnline } from '../store/connection';
 import { endSession, heldSession, updateSession } from '../store/session';
-import { CallFailure } from '../utils/failure';
+import { CallFailure, failureDetails } from '../utils/failure';
 
 const TIMEOUT_MS = 30_000;
 const PROXY_LOST_SERVER = [502, 503, 504];
@@ -68,7 +68,8 @@ async function send<R extends Route>(route: R, options: CallOptions<R>, token?: 
   }
 }
 
-const isSignedOut = (error: unknown) => error instanceof CallFailure && error.status === 401;
+// A proxy's own 401 page is not the server's word.
+const isSignedOut = (error: unknown) => failureDetails(error)?.code === 'unauthenticated';
 
 let refreshing: Promise<string> | undefined;
 
