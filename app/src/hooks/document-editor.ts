@@ -1,6 +1,5 @@
 import type { DocumentDetail } from '@fleet/core/contract/documents';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { documentCalls } from '../api/documents';
@@ -8,6 +7,7 @@ import { queryCache } from '../api/query-cache';
 import { type DocumentDraft, type DocumentValues, draftOf, requestOf } from '../utils/document-draft';
 import { type DocumentPart, fieldsOfPart } from '../utils/document-merge';
 import { failureDetails } from '../utils/failure';
+import { newRequestKey } from '../utils/request-key';
 import { type Overtaken, saveOver, type StoredDocument } from '../utils/save-over';
 import { useAttachments } from './useAttachments';
 import { documentKey } from './documents';
@@ -50,7 +50,7 @@ export function useDocumentEditor({ schema, start, stored, create, withRest = (v
   const { isDirty, isSubmitting } = form.formState;
   const attachments = useAttachments(stored?.files ?? []);
   const markSaved = useDiscardGuard(isDirty || attachments.hasPicked);
-  const [idempotencyKey] = useState(() => randomUUID());
+  const [idempotencyKey] = useState(newRequestKey);
   const [base, setBase] = useState(stored);
   const [overtaken, setOvertaken] = useState<Overtaken | null>(null);
   const [reviewing, setReviewing] = useState(false);
