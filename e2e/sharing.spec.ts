@@ -11,7 +11,8 @@ const addDriver = (org, body) => org.api.call(holderRoutes.driver.create, { body
 async function openShareForm(page, org, driver) {
   const document = await org.addDocument({ title: 'Fleet insurance', driverId: driver.id });
   await org.attach(document, FILE_NAME, PDF);
-  await page.goto(`/documents/${document.id}/share`);
+  await page.goto(`/documents/${document.id}`);
+  await page.getByRole('button', { name: 'Share with driver' }).click();
 }
 
 test('a share reaches the linked driver, who downloads the file with no sign-in for seven days', async ({
@@ -35,6 +36,8 @@ test('a share reaches the linked driver, who downloads the file with no sign-in 
   await page.getByRole('button', { name: 'Send', exact: true }).click();
   await expect(page.getByText('Sent to Zofia Kowalczyk-Brzezińska', { exact: true })).toBeVisible();
   await shoot(page, 'share-sent');
+  await page.getByRole('button', { name: 'Done' }).click();
+  await expect(page.getByTestId('document-summary')).toBeVisible();
 
   const messages = await server.messages();
   expect(messages.map(({ channel }) => channel).sort()).toEqual(['chat', 'email']);

@@ -3,7 +3,7 @@ import type { DocumentReminder, ReminderView } from '@fleet/core/contract/remind
 import type { Moment } from '@fleet/core/reminders';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { getRandomBytes } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { reminderCalls } from '../api/messaging';
 import { serverNow } from '../store/session';
@@ -62,7 +62,7 @@ export const useReminderToEdit = (id: string | undefined) =>
   useQuery({ queryKey: ['reminder', id], queryFn: id ? () => reminderCalls.read(id) : skipToken, gcTime: 0 });
 
 export function useSaveReminder(id: string | undefined) {
-  const [formKey] = useState(() => randomUUID());
+  const [formKey] = useState(() => getRandomBytes(16).join('-'));
   const triedBefore = useRef(false);
   return useWrite(async (request: ReminderRequest) => {
     if (id) return reminderCalls.change(id, request);
