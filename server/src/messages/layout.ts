@@ -29,7 +29,7 @@ function brandedHtml(brand: Brand, { subject, paragraphs = [], facts = [], actio
   const factRows = facts.map(
     ([label, value]) =>
       html`<tr>
-        <td style="padding:4px 16px 4px 0;color:#4B5563;vertical-align:top">${label}</td>
+        <td style="padding:4px 16px 4px 0;color:#4B5563;vertical-align:top;white-space:nowrap">${label}</td>
         <td style="padding:4px 0;font-weight:600">${value}</td>
       </tr>`,
   );
