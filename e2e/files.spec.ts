@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { certificateFile } from '../server/src/sample/files';
 import { expect, shoot, test } from './support/fixtures';
 
@@ -7,14 +7,14 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function choose(page, files) {
+  const paths = Object.keys(files).map((name) => {
+    const path = test.info().outputPath(name);
+    writeFileSync(path, files[name]);
+    return path;
+  });
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose, drop or paste files').click();
-  const picked = Object.entries(files).map(([name, buffer]) => ({
-    name,
-    buffer,
-    mimeType: 'application/octet-stream',
-  }));
-  await (await chooser).setFiles(picked);
+  await (await chooser).setFiles(paths);
 }
 
 async function fillForm(page) {

@@ -21,6 +21,8 @@ export const useFileView = (id: string) =>
   useQuery({
     queryKey: ['files', id],
     queryFn: ({ signal }) => fetchWithAddresses(id, signal),
+    // Well inside a link's life. New links reload the preview, and lose the reader's place.
+    staleTime: 10 * 60_000,
     refetchInterval: ({ state }) =>
       state.data?.state === 'pending' && !state.error && Math.min(250 * state.dataUpdateCount, 3000),
   });

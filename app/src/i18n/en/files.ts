@@ -47,7 +47,7 @@ export const files = {
     expiryDate: 'Expiry date',
     issueDate: 'Issue date',
     use: { expiryDate: 'Use {{date}} as the expiry date', issueDate: 'Use {{date}} as the issue date' },
-    confirm: 'Check a date against the file, then tap it to use it.',
+    confirm: 'Found in this file. Tap a date to use it.',
     nothing: 'No expiry or issue date was found in this file.',
     locked: 'This file has a password, so its dates cannot be read.',
     unavailable: 'This file could not be read.',

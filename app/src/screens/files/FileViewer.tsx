@@ -24,15 +24,16 @@ const Inset = ({ children }: { children: ReactNode }) => (
 function ReadyPreview({ view: { file, parts }, onRetry }: { view: ViewedFile; onRetry(): Promise<unknown> }) {
   const { t } = useTranslation('files');
   const [shown, setShown] = useState(0);
-  const [failed, setFailed] = useState(false);
+  // By address, so that a fresh link clears the failure of an expired one.
+  const [failedUrl, setFailedUrl] = useState<string>();
   const { family } = FILE_KINDS[file.kind];
   const part = parts[shown];
   const Frame = family === 'picture' ? PictureView : PreviewFrame;
 
-  if (failed) {
+  if (part && part.url === failedUrl) {
     return (
       <Inset>
-        <RetryNotice error={undefined} onRetry={() => onRetry().then(() => setFailed(false))} />
+        <RetryNotice error={undefined} onRetry={() => onRetry().then(() => setFailedUrl(undefined))} />
       </Inset>
     );
   }
@@ -55,7 +56,7 @@ function ReadyPreview({ view: { file, parts }, onRetry }: { view: ViewedFile; on
           <Notice message={t(family === 'excel' ? 'viewer.sheetCutShort' : 'viewer.textCutShort')} />
         )}
       </Inset>
-      {part && <Frame url={part.url} title={file.fileName} onFailure={() => setFailed(true)} />}
+      {part && <Frame url={part.url} title={file.fileName} onFailure={() => setFailedUrl(part.url)} />}
     </>
   );
 }
