@@ -1,5 +1,6 @@
 import type { HolderFilters, HolderKind } from '@fleet/core/contract/holders';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { documentCalls } from '../api/documents';
 import {
   listHolders,
   nameMatchingHolders,
@@ -10,6 +11,7 @@ import {
   setExempt,
   setLinked,
 } from '../api/holders';
+import { queryCache } from '../api/query-cache';
 import type { HolderDetails } from '../utils/holder-draft';
 import { usePagedQuery, useWrite } from './requests';
 
@@ -50,3 +52,15 @@ export const useSetLinked = (kind: HolderKind, id: string) =>
   useWrite(({ documentId, linked }: { documentId: string; linked: boolean }) =>
     setLinked(kind, id, documentId, linked),
   );
+
+export function useHolderDocuments(kind: HolderKind, id: string, scope: 'current' | 'history') {
+  const filters = { [`${kind}Id`]: id, scope };
+  return usePagedQuery(
+    ['documents', 'list', filters],
+    (cursor, signal) => documentCalls.list(filters, cursor, signal),
+    { all: true },
+  );
+}
+
+/** A holder's page shows the holder, its documents and the catalogue. */
+export const refreshHolderPage = (): Promise<void> => queryCache.invalidateQueries();

@@ -1,0 +1,43 @@
+import type { Named } from '@fleet/core/contract/replies';
+import { containsWords, searchableText, searchWords } from '@fleet/core/search';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCategories, useTypes } from '../../hooks/catalogue';
+import type { SharedRecord } from '../../hooks/removal';
+import { SearchBox } from '../Field';
+import { ChoiceList } from '../holders/ChoiceList';
+import { HolderSearch } from '../holders/HolderSearch';
+
+interface Props {
+  from: SharedRecord;
+  onPick(target: Named): void;
+}
+
+function CatalogueTargets({ from, search, onPick }: Props & { search: string }) {
+  const categories = useCategories().data ?? [];
+  const types = (useTypes().data ?? []).map((type) => ({
+    ...type,
+    detail: categories.find(({ id }) => id === type.categoryId)?.name,
+  }));
+  const words = searchWords(search);
+  const choices = (from.kind === 'type' ? types : categories).filter(
+    ({ id, name }) => id !== from.id && containsWords(searchableText(name), words),
+  );
+  return <ChoiceList choices={choices} onPick={onPick} />;
+}
+
+/** The other records of the same kind, to move documents to. */
+export function MoveTargets({ from, onPick }: Props) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  return (
+    <>
+      <SearchBox label={t('search')} value={search} onSearch={setSearch} />
+      {from.kind === 'vehicle' || from.kind === 'driver' ? (
+        <HolderSearch kind={from.kind} search={search} exceptId={from.id} onPick={onPick} />
+      ) : (
+        <CatalogueTargets from={from} search={search} onPick={onPick} />
+      )}
+    </>
+  );
+}
