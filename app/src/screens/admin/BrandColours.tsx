@@ -1,0 +1,79 @@
+import { organisationFields } from '@fleet/core/contract/organisation';
+import { HEX_COLOUR } from '@fleet/core/contrast';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SubmitRow } from '../../components/accounts/SubmitRow';
+import { Glyph } from '../../components/Glyph';
+import { Card, Row } from '../../components/Layout';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { useSaveBrand } from '../../hooks/admin';
+import { submitter, useCheckedForm, useDiscardGuard } from '../../hooks/forms';
+import { useOrganisation } from '../../hooks/session';
+import { showToast } from '../../store/notices';
+import { usePalette } from '../../theme';
+import { type Brand, makePalette } from '../../theme/palette';
+import { RADIUS } from '../../theme/sizes';
+import { ColourPicker } from './ColourPicker';
+
+const brandFields = organisationFields.pick({ primaryColor: true, accentColor: true });
+
+function BrandPreview({ brand }: { brand: Brand }) {
+  const { t } = useTranslation('accounts');
+  const { primary, accent } = makePalette(usePalette().scheme, brand);
+  const filled = [styles.filled, { backgroundColor: primary.fill, borderColor: primary.ink }];
+  return (
+    <Card heading={t('brand.preview')}>
+      <Row gap={16}>
+        <View style={[filled, styles.tab]}>
+          <Glyph name="home" ink="onFill" />
+        </View>
+        <View testID="preview-button" style={[filled, styles.button]}>
+          <Text variant="cardTitle" ink="onFill">
+            {t('brand.sampleButton')}
+          </Text>
+        </View>
+        <Text bold style={{ color: accent.ink }}>
+          {t('brand.sampleLink')}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+export function BrandColours() {
+  const { t } = useTranslation('accounts');
+  const { t: common } = useTranslation();
+  const { primaryColor, accentColor } = useOrganisation();
+  const saved = { primaryColor, accentColor };
+  const form = useCheckedForm(brandFields, saved);
+  const { control } = form;
+  const save = useSaveBrand();
+  useDiscardGuard(form.formState.isDirty);
+  const submit = submitter(form, async (brand) => {
+    await save.mutateAsync(brand);
+    form.reset(brand);
+    showToast(t('brand.saved'));
+  });
+  const typed = form.watch();
+  const shown = (name: keyof Brand) => (HEX_COLOUR.test(typed[name]) ? typed[name] : saved[name]);
+
+  return (
+    <Page
+      title={t('menu.BrandColours')}
+      pinned={
+        <BrandPreview brand={{ primaryColor: shown('primaryColor'), accentColor: shown('accentColor') }} />
+      }
+      footer={<SubmitRow writes control={control} label={common('save')} onPress={submit} />}
+    >
+      <ColourPicker control={control} name="primaryColor" />
+      <ColourPicker control={control} name="accentColor" />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  filled: { alignItems: 'center', borderWidth: 1 },
+  tab: { borderRadius: 16, paddingHorizontal: 16, paddingVertical: 6 },
+  button: { flex: 1, borderRadius: RADIUS.row, padding: 12 },
+});

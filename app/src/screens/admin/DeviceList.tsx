@@ -1,0 +1,106 @@
+import type { Device } from '@fleet/core/contract/devices';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Segments, Tag } from '../../components/Chip';
+import { Column, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Page } from '../../components/Page';
+import { PagedList } from '../../components/PagedList';
+import { EmptyCard } from '../../components/States';
+import { Text } from '../../components/Text';
+import { type DeviceAnswer, useAnswerDevice, useDevicesThatAre } from '../../hooks/admin';
+import { useOrganisation } from '../../hooks/session';
+import { askToConfirm, showToast } from '../../store/notices';
+import { dismissPagePush, usePagePush } from '../../store/page-push';
+import { useSessionStore } from '../../store/session';
+import { spellInstant } from '../../utils/instants';
+
+const SEGMENTS = ['pending', 'approved', 'rejected'] as const;
+
+function DeviceActions({ device }: { device: Device }) {
+  const { t } = useTranslation('accounts');
+  const { run, isPending, variables } = useAnswerDevice();
+  const { id, status, label, userName } = device;
+  const send = (answer: DeviceAnswer) =>
+    run({ id, answer }, () => showToast(t(`devices.done.${answer}`, { label })));
+  const answering = (answer: DeviceAnswer) => ({
+    small: true,
+    writes: true,
+    busy: isPending && variables.answer === answer,
+    onPress: () => send(answer),
+  });
+  async function withdraw() {
+    const question = {
+      title: t('devices.withdrawTitle', { label }),
+      message: t('devices.withdrawMessage', { userName }),
+      confirmLabel: t('devices.withdraw'),
+      destructive: true,
+    };
+    if (await askToConfirm(question)) send('reject');
+  }
+
+  if (status === 'approved') {
+    return (
+      <Button {...answering('reject')} variant="danger" label={t('devices.withdraw')} onPress={withdraw} />
+    );
+  }
+  if (status === 'rejected')
+    return <Button {...answering('forget')} variant="outline" label={t('devices.forget')} />;
+  return (
+    <>
+      <Button {...answering('approve')} grow icon="check" label={t('devices.approve')} />
+      <Button {...answering('reject')} grow icon="times" variant="danger" label={t('devices.reject')} />
+    </>
+  );
+}
+
+function DeviceEntry({ device }: { device: Device }) {
+  const { t } = useTranslation('accounts');
+  const isThisOne = useSessionStore(({ session }) => session?.deviceId === device.id);
+  const when = spellInstant(device.requestedAt, useOrganisation().timeZone);
+  return (
+    <ListRow testID="device" icon="mobile-alt" title={device.label} subtitle={device.userName}>
+      <Column gap={3}>
+        <Text variant="caption" ink="muted">
+          {device.userEmail}
+        </Text>
+        <Text variant="caption" ink="muted">
+          {t('devices.asked', { when })}
+        </Text>
+      </Column>
+      <Row style={{ marginTop: 6 }}>
+        {isThisOne ? <Tag tone="primary" label={t('devices.thisOne')} /> : <DeviceActions device={device} />}
+      </Row>
+    </ListRow>
+  );
+}
+
+export function DeviceList() {
+  const { t } = useTranslation('accounts');
+  const [status, setStatus] = useState<(typeof SEGMENTS)[number]>('pending');
+  const devices = useDevicesThatAre(status);
+  // The list of waiting devices already says what a notice over it would.
+  const { shown } = usePagePush();
+  useFocusEffect(
+    useCallback(() => {
+      if (shown && status === 'pending') dismissPagePush();
+    }, [shown, status]),
+  );
+  const options = SEGMENTS.map((value) => ({ value, label: t(`devices.status.${value}`) }));
+  return (
+    <Page
+      title={t('menu.Devices')}
+      scroll={false}
+      pinned={<Segments options={options} value={status} onChange={setStatus} />}
+    >
+      <PagedList
+        width="form"
+        query={devices}
+        renderItem={(device) => <DeviceEntry device={device} />}
+        empty={<EmptyCard icon="mobile-alt" title={t(`devices.none.${status}`)} />}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,37 @@
+import { passwordChangeFields } from '@fleet/core/contract/sessions';
+import { useTranslation } from 'react-i18next';
+import { PasswordInput } from '../../components/accounts/CredentialFields';
+import { SubmitRow } from '../../components/accounts/SubmitRow';
+import { Page } from '../../components/Page';
+import { Text } from '../../components/Text';
+import { submitter, useCheckedForm, useDiscardGuard } from '../../hooks/forms';
+import { changeOwnPassword } from '../../hooks/own-account';
+import type { ScreenProps } from '../../navigation/routes';
+import { showToast } from '../../store/notices';
+
+export function PasswordChange({ navigation }: ScreenProps<'PasswordChange'>) {
+  const { t } = useTranslation('accounts');
+  const form = useCheckedForm(passwordChangeFields, { password: '', newPassword: '' });
+  const { control } = form;
+  const saved = useDiscardGuard(form.formState.isDirty);
+  const submit = submitter(form, async (passwords) => {
+    await changeOwnPassword(passwords);
+    saved();
+    showToast(t('settings.passwordChanged'));
+    navigation.goBack();
+  });
+  return (
+    <Page title={t('settings.changePassword')}>
+      <Text ink="muted">{t('settings.changeNote')}</Text>
+      <PasswordInput control={control} name="password" label={t('settings.currentPassword')} />
+      <PasswordInput
+        control={control}
+        name="newPassword"
+        label={t('link.newPassword')}
+        isNew
+        onSubmitEditing={submit}
+      />
+      <SubmitRow writes control={control} label={t('settings.changePassword')} onPress={submit} />
+    </Page>
+  );
+}
