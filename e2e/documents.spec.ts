@@ -101,3 +101,26 @@ test('a policy on many vehicles lists a few, finds the rest, and is deleted afte
   await expect(page.getByText('No documents yet')).toBeVisible();
   expect((await org.api.call(documentRoutes.list)).items).toEqual([]);
 });
+
+test('a long list loads as it is scrolled, and a row opens before the server has answered', async ({
+  page,
+  org,
+}) => {
+  await Promise.all(
+    Array.from({ length: 60 }, (_, day) =>
+      org.addDocument({ title: `Permit ${day}`, expiryDate: org.inDays(day) }),
+    ),
+  );
+  await page.goto('/documents');
+  await rowsOf(page).first().hover();
+  const last = rowsOf(page).filter({ hasText: 'Permit 59' });
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    await expect(last).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  expect(await rowsOf(page).count()).toBeLessThan(60);
+
+  await page.route('**/api/documents/*', () => undefined);
+  await last.click();
+  await expect(page.getByTestId('document-summary')).toContainText('59 days left');
+});

@@ -10,6 +10,7 @@ import { STATUS_LOOK } from '../theme/status-look';
 import { holdersLabel } from '../utils/holders-label';
 import { Tag } from './Chip';
 import { ExpiryBadge } from './ExpiryBadge';
+import { Glyph } from './Glyph';
 import { Row } from './Layout';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
@@ -39,11 +40,14 @@ export const DocumentRow = memo(function DocumentRow({ document, inset, onPress 
       {...(inset ? { look: 'inset', edge: tone } : { icon })}
       onPress={() => (onPress ? onPress(document) : navigation.navigate('DocumentPage', { id }))}
     >
-      <Row wrap gap={6} style={{ marginTop: 2 }}>
+      <Row wrap gap={4} style={{ marginTop: 2, columnGap: 10 }}>
         <ExpiryBadge expiryDate={expiryDate} />
-        <Text variant="caption" ink="muted">
-          {spellDate(expiryDate)}
-        </Text>
+        <Row gap={4}>
+          <Glyph name="calendar-alt" size={10} />
+          <Text variant="caption" ink="muted">
+            {spellDate(expiryDate)}
+          </Text>
+        </Row>
         {awaiting && issueDate && (
           <Tag
             tone="warning"

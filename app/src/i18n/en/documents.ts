@@ -71,7 +71,7 @@ export const documents = {
     validity: 'Validity: {{period}}. Today is {{today}}',
     notYetValid: 'It is not valid yet, and no earlier version covers today.',
     replaced: 'Replaced by a newer version',
-    replacedHint: 'It is kept in history with its files, and no longer counts.',
+    replacedHint: 'Kept in history, with its files.',
     openNewest: 'Open newest',
     archived: 'In history',
     archivedHint: 'Every vehicle and driver that it is linked to is archived, so it no longer counts.',

@@ -116,7 +116,6 @@ export function DocumentPage({ route, navigation }: ScreenProps<'DocumentPage'>)
             document={document}
             due={document.current && statusOf(document.expiryDate, window) !== 'active'}
           />
-          <Details document={document} />
         </>
       )}
       <Loaded query={query}>
@@ -127,11 +126,12 @@ export function DocumentPage({ route, navigation }: ScreenProps<'DocumentPage'>)
             </Card>
             <LinkedHolders document={whole} />
             <DocumentReminders documentId={id} current={whole.current} />
-            <VersionChain document={whole} onOpen={openVersion} />
-            <DeleteDocument document={whole} />
           </>
         )}
       </Loaded>
+      {document && <Details document={document} />}
+      {query.data && <VersionChain document={query.data} onOpen={openVersion} />}
+      {document && <DeleteDocument document={document} />}
     </Page>
   );
 }

@@ -2,6 +2,7 @@ import { spellDate } from '@fleet/core/calendar';
 import type { DocumentFacets } from '@fleet/core/contract/documents';
 import { holderName } from '@fleet/core/contract/holders';
 import { STATUSES } from '@fleet/core/status';
+import sortBy from 'lodash/sortBy';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipStrip } from '../../components/Chip';
 import type { GlyphName } from '../../components/Glyph';
@@ -82,7 +83,8 @@ function OtherFilters({
 /** A tap on a chosen chip lets go of it. Each count is what its chip would list under the other filters. */
 export function FilterChips({ filters, facets }: Props) {
   const { t } = useTranslation();
-  const categories = useCategories().data ?? [];
+  const secondRow = { ...filters, q: undefined, status: undefined };
+  const categories = sortBy(useCategories().data, ({ id }) => id !== filters.categoryId);
   const countIn = (categoryId: string) =>
     facets && (facets.categories.find(({ id }) => id === categoryId)?.count ?? 0);
   return (
@@ -98,7 +100,8 @@ export function FilterChips({ filters, facets }: Props) {
           />
         ))}
       </ChipStrip>
-      <ChipStrip>
+      {/* What is chosen comes first and the row starts over, so that no filter is out of sight. */}
+      <ChipStrip key={JSON.stringify(secondRow)}>
         <OtherFilters filters={filters} />
         {categories.map(({ id, name }) => (
           <Chip
