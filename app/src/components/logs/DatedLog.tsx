@@ -20,6 +20,9 @@ interface Props<Entry> {
   renderEntry(entry: Entry): ReactElement;
 }
 
+/** Side by side only where a whole date fits in each. */
+const FIELD_ROOM = { flexGrow: 1, flexBasis: 240 };
+
 const dayIn = (typed: string) => (isCalendarDate(typed) ? typed : undefined);
 
 /** A whole screen for a log that is filtered by date. */
@@ -37,11 +40,11 @@ export function DatedLog<Entry extends { id: string }>({
   const entries = useEntries({ from, to });
   const filter = (
     <Column gap={6} style={{ paddingBottom: 4 }}>
-      <Row style={{ alignItems: 'flex-start' }}>
-        <Column grow>
+      <Row wrap style={{ alignItems: 'flex-start' }}>
+        <Column style={FIELD_ROOM}>
           <DateInput label={t('log.from')} value={typedFrom} onChange={setFrom} />
         </Column>
-        <Column grow>
+        <Column style={FIELD_ROOM}>
           <DateInput
             label={t('log.to')}
             value={typedTo}
@@ -56,10 +59,11 @@ export function DatedLog<Entry extends { id: string }>({
     </Column>
   );
   return (
-    <Page title={title} pinned={filter} scroll={false}>
+    <Page title={title} scroll={false}>
       <PagedList
         width="form"
         query={entries}
+        header={filter}
         renderItem={renderEntry}
         empty={<EmptyCard icon={icon} title={t('log.empty')} message={(from ?? to) && t('log.widen')} />}
       />
