@@ -93,7 +93,7 @@ export function DeviceList() {
     <Page
       title={t('menu.Devices')}
       scroll={false}
-      pinned={<Segments options={options} value={status} onChange={setStatus} />}
+      pinned={<Segments options={options} value={status} onChange={(chosen) => setStatus(chosen)} />}
     >
       <PagedList
         width="form"
