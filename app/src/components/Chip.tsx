@@ -69,7 +69,7 @@ export function Tag({ label, tone, icon }: { label: string; tone?: Tone; icon?: 
 interface SegmentsProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function Segments<Value extends string>({ options, value, onChange }: SegmentsProps<Value>) {

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSignedInUser } from '../hooks/session';
 import { AdminMenu } from '../screens/admin/AdminMenu';
@@ -35,7 +36,7 @@ export function MainTabs() {
         <Tab.Screen
           key={name}
           name={name}
-          component={COMPONENTS[name]}
+          component={COMPONENTS[name] as ComponentType}
           options={{ title: t(`tabs.${name}`) }}
         />
       ))}
