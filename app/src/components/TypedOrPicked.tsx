@@ -8,7 +8,6 @@ export interface TypedFieldProps extends FieldProps {
   ref?: Ref<TextInput>;
   /** In its standard form once it can be read; until then, as typed. */
   value: string;
-  placeholder?: string;
   onChange(value: string): void;
   onBlur?(): void;
 }
@@ -41,7 +40,7 @@ export function TypedOrPicked({ mode, read, value, onChange, onBlur, error, ...f
     <TextField
       {...field}
       value={typing ?? understood?.shown ?? value}
-      placeholder={field.placeholder ?? t(`typed.${mode}Example`)}
+      placeholder={t(`typed.${mode}Example`)}
       error={typing === undefined || error ? (problem ?? error) : undefined}
       autoCapitalize="none"
       autoCorrect={false}

@@ -113,6 +113,7 @@ export function useDocumentEditor({ schema, start, stored, create, withRest = (v
     base,
     save,
     settle,
+    refusal: failureDetails(write.error),
     overtaken: reviewing ? overtaken : null,
     closeReview: () => setReviewing(false),
   };

@@ -3,7 +3,7 @@ import type { DocumentSummary } from '@fleet/core/contract/documents';
 import type { Paged } from '@fleet/core/contract/replies';
 import { statusOf } from '@fleet/core/status';
 import { type InfiniteData, keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { documentCalls } from '../api/documents';
 import { queryCache } from '../api/query-cache';
 import type { ListFilters } from '../store/document-filters';
@@ -13,11 +13,6 @@ import { type PagedQuery, usePagedQuery, useWrite } from './requests';
 const LISTS_KEY = ['documents', 'list'];
 export const documentKey = (id: string | undefined) => ['documents', 'one', id];
 
-/** Which rows have a status changes with the day, so the server is asked again when the day does. */
-function useRefetchOnNewDay(refetch: (options: { cancelRefetch: boolean }) => unknown): void {
-  useEffect(() => useStatusWindow.subscribe(() => void refetch({ cancelRefetch: false })), [refetch]);
-}
-
 /** Rows that have left the filtered status since they were fetched are dropped, online or off. */
 export function useDocumentList(filters: ListFilters): PagedQuery<DocumentSummary> {
   const window = useStatusWindow();
@@ -25,7 +20,6 @@ export function useDocumentList(filters: ListFilters): PagedQuery<DocumentSummar
   const query = usePagedQuery([...LISTS_KEY, filters], (cursor, signal) =>
     documentCalls.list(filters, cursor, signal),
   );
-  useRefetchOnNewDay(query.refetch);
   const data = useMemo(
     () => query.data?.filter(({ expiryDate }) => !status || statusOf(expiryDate, window) === status),
     [query.data, status, window],

@@ -51,8 +51,9 @@ function Fields({ old }: { old: DocumentDetail }) {
   const present = usePresent();
   const daysLater = expiryDate ? daysFromTo(old.expiryDate, expiryDate) : 0;
   const plan = remindersForRenewal(daysLater > 0 && old.current ? reminders : [], daysLater, present());
-  // Once this form has been sent, the successor may be its own.
-  const successorId = formState.isSubmitting || formState.isSubmitted ? null : old.replacedById;
+  // Once this form has been sent, a successor may be its own, unless the server said otherwise.
+  const successorId =
+    formState.isSubmitting || formState.isSubmitted ? editor.refusal?.existingId : old.replacedById;
   const openSuccessor = () => navigation.dispatch(StackActions.replace('DocumentPage', { id: successorId }));
 
   return (

@@ -16,6 +16,7 @@ jest.mock('expo-crypto', () => ({ getRandomBytes: require('crypto').randomBytes 
 const inDays = (days) => plusDays(useStatusWindow.getState().today, days);
 const button = (name) => screen.queryByRole('button', { name });
 const tap = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const passMidnight = () => act(async () => useStatusWindow.setState(statusWindow(inDays(1), 30)));
 const page = (items) => ({ items, nextCursor: null });
 
 const documentWith = (fields) => ({
@@ -40,6 +41,10 @@ const serve = (replies) =>
 const open = (Screen, params, permissions?) => renderSignedIn(<Screen route={{ params }} />, permissions);
 
 describe('the Documents tab', () => {
+  // A list draws its later rows on a timer, which must fire inside `act`.
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   it('offline after midnight, drops the rows that left the chosen status and disables "+"', async () => {
     serve({
       'GET /documents/facets': () => ({ total: 2, statuses: { expiringSoon: 2 }, categories: [] }),
@@ -55,7 +60,7 @@ describe('the Documents tab', () => {
     await screen.findByText('Last day');
 
     answerCalls(() => [0]);
-    await act(async () => useStatusWindow.setState(statusWindow(inDays(1), 30)));
+    await passMidnight();
     await screen.findByText('Offline');
     expect(screen.queryByText('Last day')).toBeNull();
     expect(screen.getByText('6 days left')).toBeTruthy();
@@ -117,5 +122,18 @@ describe('Renew', () => {
     fireEvent.changeText(screen.getByLabelText('Expiry date'), inDays(0));
     await tap('Save renewal');
     expect(screen.getByText(/^Choose a date after/)).toBeTruthy();
+  });
+
+  it('leads to the version that a colleague added meanwhile', async () => {
+    const error = { code: 'already_renewed', message: 'Already renewed', existingId: 'd2' };
+    answerCalls((call) => {
+      if (call.startsWith('POST')) return [409, { error }];
+      return [200, call === 'GET /documents/d1' ? documentWith({}) : page([])];
+    });
+    open(RenewalForm, { id: 'd1' });
+    await screen.findByText('Save renewal');
+    expect(button('Open newest')).toBeNull();
+    await tap('Save renewal');
+    expect(await screen.findByText('Open newest')).toBeTruthy();
   });
 });
