@@ -68,7 +68,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#B45309' }],
     ['expo-build-properties', { android: { extraMavenRepos: [NOTIFEE_LIBRARIES] } }],
   ],
-  extra: { serverUrl: process.env.FLEET_SERVER_URL },
+  extra: { serverUrl: process.env.FLEET_SERVER_URL as string | undefined },
 };
 
 // expo-notifications always claims remote push, but the app shows only notifications of its own.

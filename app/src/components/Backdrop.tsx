@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePalette } from '../theme';
 import { Glyph, type GlyphName } from './Glyph';
@@ -11,7 +11,8 @@ const TILTS = ['-14deg', '9deg', '-5deg'];
 export const Backdrop = memo(function Backdrop() {
   const { width, height } = useWindowDimensions();
   const opacity = usePalette().scheme === 'dark' ? 0.055 : 0.04;
-  const columns = Math.ceil(width / CELL);
+  // A screen's content paints first.
+  const columns = useDeferredValue(Math.ceil(width / CELL), 0);
   const cells = Array.from({ length: columns * Math.ceil(height / CELL) }, (_, index) => ({
     row: Math.floor(index / columns),
     column: index % columns,

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { FlatList, View } from 'react-native';
 import type { PagedQuery } from '../hooks/requests';
 import { MAX_WIDTH, ROW_GAP } from '../theme/sizes';
@@ -24,6 +24,15 @@ export function PagedList<Item extends { id: string }>({
   columns = 1,
   width = 'list',
 }: Props<Item>) {
+  // The gap lies inside each cell: one between cells throws the list's estimates off, and it mounts hundreds.
+  const renderCell = useCallback(
+    ({ item }: { item: Item }) => (
+      <View style={[{ paddingBottom: ROW_GAP }, columns > 1 && { flex: 1 / columns }]}>
+        {renderItem(item)}
+      </View>
+    ),
+    [columns, renderItem],
+  );
   const paddingBottom = useBottomClearance();
   const stalled = query.hasMore && query.error && (
     <RetryNotice error={query.error} onRetry={query.loadMore} />
@@ -33,21 +42,20 @@ export function PagedList<Item extends { id: string }>({
       key={columns}
       data={query.data}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) =>
-        columns > 1 ? <View style={{ flex: 1 / columns }}>{renderItem(item)}</View> : renderItem(item)
-      }
+      renderItem={renderCell}
       numColumns={columns}
       columnWrapperStyle={columns > 1 ? { gap: ROW_GAP } : undefined}
-      contentContainerStyle={[centredTo(MAX_WIDTH[width]), { gap: ROW_GAP, paddingTop: 4, paddingBottom }]}
+      contentContainerStyle={[centredTo(MAX_WIDTH[width]), { paddingTop: 4, paddingBottom }]}
       ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ marginBottom: ROW_GAP }}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={query.isLoadingMore ? <Spinner /> : stalled || null}
       onEndReached={query.error ? undefined : query.loadMore}
       onEndReachedThreshold={2}
       refreshControl={<PullToRefresh refresh={query.refetch} />}
-      initialNumToRender={8}
-      maxToRenderPerBatch={4}
-      windowSize={5}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={4}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -3,13 +3,13 @@ import type { DocumentReminder, ReminderView } from '@fleet/core/contract/remind
 import type { Moment } from '@fleet/core/reminders';
 import { useIsFocused } from '@react-navigation/native';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { getRandomBytes } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
 import { reminderCalls } from '../api/messaging';
 import { serverNow } from '../store/session';
 import type { ReminderRequest } from '../utils/reminder-draft';
 import { type PagedQuery, usePagedQuery, useWrite } from './requests';
 import { useOrganisation } from './session';
+import { newRequestKey } from '../utils/request-key';
 
 const WHILE_SENDING_MS = 1500;
 const OTHERWISE_MS = 15_000;
@@ -62,7 +62,7 @@ export const useReminderToEdit = (id: string | undefined) =>
   useQuery({ queryKey: ['reminder', id], queryFn: id ? () => reminderCalls.read(id) : skipToken, gcTime: 0 });
 
 export function useSaveReminder(id: string | undefined) {
-  const [formKey] = useState(() => getRandomBytes(16).join('-'));
+  const [formKey] = useState(newRequestKey);
   const triedBefore = useRef(false);
   return useWrite(async (request: ReminderRequest) => {
     if (id) return reminderCalls.change(id, request);

@@ -1,13 +1,12 @@
 import type { DocumentFile } from '@fleet/core/contract/files';
 import { firstCheck } from '@fleet/core/uploads';
-import { getRandomBytes } from 'expo-crypto';
 import { useState } from 'react';
 import type { PickedFile } from '../services/picked-file';
 import { type Attachment, startUploads } from '../store/uploads';
+import { newRequestKey } from '../utils/request-key';
 
-// A browser has no `randomUUID` on a plain-HTTP address.
 export const toAttachments = (files: PickedFile[]): Attachment[] =>
-  files.map((file) => ({ key: getRandomBytes(16).join('-'), file }));
+  files.map((file) => ({ key: newRequestKey(), file }));
 
 /** Gives each file the first check. Only those that pass count towards the ten. */
 export function checkInTurn(attachments: Attachment[], filesSoFar: number): Attachment[] {

@@ -1,5 +1,6 @@
 import type { DocumentDetail, DocumentSummary } from '@fleet/core/contract/documents';
 import { statusOf } from '@fleet/core/status';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ExpiryBadge } from '../../components/ExpiryBadge';
@@ -96,6 +97,8 @@ export function DocumentPage({ route, navigation }: ScreenProps<'DocumentPage'>)
   const query = useDocument(id);
   const row = useCachedRow(id);
   const document = query.data ?? row;
+  // The summary paints at the tap, and the cards beneath it follow.
+  const showsCards = useDeferredValue(true, false);
   const isGone = query.error instanceof CallFailure && query.error.status === 404;
   const openVersion = (versionId: string) => navigation.push('DocumentPage', { id: versionId });
 
@@ -118,20 +121,24 @@ export function DocumentPage({ route, navigation }: ScreenProps<'DocumentPage'>)
           />
         </>
       )}
-      <Loaded query={query}>
-        {(whole) => (
-          <>
-            <Card heading={t('page.files')}>
-              <DocumentFiles documentId={id} files={whole.files} />
-            </Card>
-            <LinkedHolders document={whole} />
-            <DocumentReminders documentId={id} current={whole.current} />
-          </>
-        )}
-      </Loaded>
-      {document && <Details document={document} />}
-      {query.data && <VersionChain document={query.data} onOpen={openVersion} />}
-      {document && <DeleteDocument document={document} />}
+      {showsCards && (
+        <>
+          <Loaded query={query}>
+            {(whole) => (
+              <>
+                <Card heading={t('page.files')}>
+                  <DocumentFiles documentId={id} files={whole.files} />
+                </Card>
+                <LinkedHolders document={whole} />
+                <DocumentReminders documentId={id} current={whole.current} />
+              </>
+            )}
+          </Loaded>
+          {document && <Details document={document} />}
+          {query.data && <VersionChain document={query.data} onOpen={openVersion} />}
+          {document && <DeleteDocument document={document} />}
+        </>
+      )}
     </Page>
   );
 }
