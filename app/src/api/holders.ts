@@ -27,8 +27,10 @@ export const readHolder = (kind: HolderKind, id: string) => callApi(routesOf(kin
 export const nameMatchingHolders = (kind: HolderKind, q: string) =>
   callApi(routesOf(kind).matching, { query: { q } });
 
-export const saveHolder = (kind: HolderKind, id: string | undefined, body: HolderDetails) =>
-  id ? callApi(routesOf(kind).update, { params: { id }, body }) : callApi(routesOf(kind).create, { body });
+export const addHolder = (kind: HolderKind, body: HolderDetails) => callApi(routesOf(kind).create, { body });
+
+export const changeHolder = (kind: HolderKind, id: string, body: Partial<HolderDetails>) =>
+  callApi(routesOf(kind).update, { params: { id }, body });
 
 export const setArchived = (kind: HolderKind, id: string, archived: boolean) =>
   callApi(routesOf(kind).update, { params: { id }, body: { archived } });

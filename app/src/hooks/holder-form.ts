@@ -17,11 +17,13 @@ export function useHolderForm({ kind, id, draft, onSaved }: Options) {
   const form = useCheckedForm(draftSchemaOf(kind), draft);
   const save = useSaveHolder(kind, id);
   const plate = useWatch({ control: form.control, name: 'plate' });
-  const refusedPlate = save.variables && 'plate' in save.variables && save.variables.plate;
+  const changed = Object.keys(form.formState.dirtyFields);
+  const sent = save.variables?.details;
+  const refusedPlate = sent && 'plate' in sent && sent.plate;
   return {
     kind,
     form,
-    submit: submitter(form, async (details) => onSaved(await save.mutateAsync(details))),
+    submit: submitter(form, async (details) => onSaved(await save.mutateAsync({ details, changed }))),
     /** The vehicle that already has the plate that is typed. */
     existingId: plate.trim() === refusedPlate ? failureDetails(save.error)?.existingId : undefined,
   };

@@ -1,12 +1,14 @@
 import type { HolderFilters, HolderKind } from '@fleet/core/contract/holders';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import pick from 'lodash/pick';
 import { documentCalls } from '../api/documents';
 import {
+  addHolder,
+  changeHolder,
   listHolders,
   nameMatchingHolders,
   readArchiveImpact,
   readHolder,
-  saveHolder,
   setArchived,
   setExempt,
   setLinked,
@@ -39,8 +41,11 @@ export const useArchiveImpact = (kind: HolderKind, id: string) =>
     staleTime: 0,
   });
 
+/** An edit sends only the changed fields, so that it does not undo a colleague's change to the others. */
 export const useSaveHolder = (kind: HolderKind, id?: string) =>
-  useWrite((details: HolderDetails) => saveHolder(kind, id, details));
+  useWrite(({ details, changed }: { details: HolderDetails; changed: string[] }) =>
+    id ? changeHolder(kind, id, pick(details, changed)) : addHolder(kind, details),
+  );
 
 export const useSetArchived = (kind: HolderKind, id: string) =>
   useWrite((archived: boolean) => setArchived(kind, id, archived));

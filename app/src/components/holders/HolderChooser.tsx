@@ -61,11 +61,7 @@ export function HolderChooser({ kind, value, firstView, onChange, onClose }: Pro
       setSearch('');
       setView('chosen');
     };
-    return (
-      <Sheet title={t(`${kind}.add`)} onClose={() => setView('all')}>
-        <NewHolder kind={kind} label={search.trim()} onReady={onReady} />
-      </Sheet>
-    );
+    return <NewHolder kind={kind} label={search.trim()} onReady={onReady} onClose={() => setView('all')} />;
   }
 
   const views = [

@@ -5,6 +5,7 @@ import { useHolderForm } from '../../hooks/holder-form';
 import { useHolder } from '../../hooks/holders';
 import { blankDraft } from '../../utils/holder-draft';
 import { Button } from '../Button';
+import { DraftSheet } from '../DraftSheet';
 import { HolderInputs } from './HolderInputs';
 
 interface Props {
@@ -12,10 +13,11 @@ interface Props {
   /** The plate or name that was searched for. */
   label: string;
   onReady(holder: Named): void;
+  onClose(): void;
 }
 
 /** Adds a vehicle or driver from inside the picker. */
-export function NewHolder({ kind, label, onReady }: Props) {
+export function NewHolder({ kind, label, onReady, onClose }: Props) {
   const { t } = useTranslation('fleet');
   const state = useHolderForm({
     kind,
@@ -24,7 +26,7 @@ export function NewHolder({ kind, label, onReady }: Props) {
   });
   const existing = useHolder(kind, state.existingId).data;
   return (
-    <>
+    <DraftSheet title={t(`${kind}.add`)} unsaved={state.form.formState.isDirty} onClose={onClose}>
       <HolderInputs
         state={state}
         toExisting={(id) =>
@@ -44,6 +46,6 @@ export function NewHolder({ kind, label, onReady }: Props) {
         busy={state.form.formState.isSubmitting}
         onPress={state.submit}
       />
-    </>
+    </DraftSheet>
   );
 }

@@ -2,11 +2,13 @@ import type { Named } from '@fleet/core/contract/replies';
 import { containsWords, searchableText, searchWords } from '@fleet/core/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCategories, useTypes } from '../../hooks/catalogue';
+import { useCatalogue } from '../../hooks/catalogue';
 import type { SharedRecord } from '../../hooks/removal';
 import { SearchBox } from '../Field';
 import { ChoiceList } from '../holders/ChoiceList';
 import { HolderSearch } from '../holders/HolderSearch';
+import { Column } from '../Layout';
+import { Loaded } from '../States';
 
 interface Props {
   from: SharedRecord;
@@ -14,16 +16,22 @@ interface Props {
 }
 
 function CatalogueTargets({ from, search, onPick }: Props & { search: string }) {
-  const categories = useCategories().data ?? [];
-  const types = (useTypes().data ?? []).map((type) => ({
-    ...type,
-    detail: categories.find(({ id }) => id === type.categoryId)?.name,
-  }));
   const words = searchWords(search);
-  const choices = (from.kind === 'type' ? types : categories).filter(
-    ({ id, name }) => id !== from.id && containsWords(searchableText(name), words),
+  const isOffered = ({ id, name }: Named) => id !== from.id && containsWords(searchableText(name), words);
+  return (
+    <Column grow>
+      <Loaded query={useCatalogue()}>
+        {({ categories, types }) => {
+          const typeChoices = types.map((type) => ({
+            ...type,
+            detail: categories.find(({ id }) => id === type.categoryId)?.name,
+          }));
+          const choices = from.kind === 'type' ? typeChoices : categories;
+          return <ChoiceList choices={choices.filter(isOffered)} onPick={onPick} />;
+        }}
+      </Loaded>
+    </Column>
   );
-  return <ChoiceList choices={choices} onPick={onPick} />;
 }
 
 /** The other records of the same kind, to move documents to. */

@@ -9,7 +9,7 @@ import { Page } from '../../components/Page';
 import { RemovalSheet } from '../../components/removal/RemovalSheet';
 import { EmptyCard, Loaded } from '../../components/States';
 import { Text } from '../../components/Text';
-import { useCategories, useTypes } from '../../hooks/catalogue';
+import { useCatalogue } from '../../hooks/catalogue';
 import type { SharedRecord } from '../../hooks/removal';
 import { HOLDER_ICONS } from '../fleet/looks';
 import { type Entry, EntrySheet } from './EntrySheet';
@@ -67,15 +67,10 @@ function CategoryCard({ category, types, onOpen }: CategoryProps) {
 
 export function CataloguePage() {
   const { t } = useTranslation('fleet');
-  const [categories, types] = [useCategories(), useTypes()];
+  const catalogue = useCatalogue();
   const [editing, setEditing] = useState<Entry>();
   const [deleting, setDeleting] = useState<SharedRecord>();
-  const typesIn = (id: string) => types.data?.filter(({ categoryId }) => categoryId === id) ?? [];
-  const both = {
-    data: types.data && categories.data,
-    error: categories.error ?? types.error,
-    refetch: () => Promise.all([categories.refetch(), types.refetch()]),
-  };
+  const typesIn = (id: string) => catalogue.data?.types.filter(({ categoryId }) => categoryId === id) ?? [];
 
   const deletionOf = ({ kind, id, name = '' }: Entry) =>
     id === undefined
@@ -89,7 +84,7 @@ export function CataloguePage() {
   return (
     <Page
       title={t('catalogue.title')}
-      onRefresh={both.refetch}
+      onRefresh={catalogue.refetch}
       floating={
         <PlusButton label={t('catalogue.add.category')} onPress={() => setEditing({ kind: 'category' })} />
       }
@@ -97,10 +92,10 @@ export function CataloguePage() {
       <Text variant="small" ink="muted">
         {t('catalogue.intro')}
       </Text>
-      <Loaded query={both}>
-        {(all) =>
-          all.length > 0 ? (
-            all.map((category) => (
+      <Loaded query={catalogue}>
+        {({ categories }) =>
+          categories.length > 0 ? (
+            categories.map((category) => (
               <CategoryCard
                 key={category.id}
                 category={category}
@@ -116,7 +111,9 @@ export function CataloguePage() {
       {editing && (
         <EntrySheet
           entry={editing}
-          siblings={editing.kind === 'type' ? typesIn(editing.categoryId) : (categories.data ?? [])}
+          siblings={
+            editing.kind === 'type' ? typesIn(editing.categoryId) : (catalogue.data?.categories ?? [])
+          }
           onDelete={deletionOf(editing)}
           onClose={() => setEditing(undefined)}
         />

@@ -5,9 +5,9 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Segments } from '../../components/Chip';
+import { DraftSheet } from '../../components/DraftSheet';
 import { FieldFrame, FormText } from '../../components/Field';
 import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
 import { useSaveCategory, useSaveType } from '../../hooks/catalogue';
 import { submitter, useCheckedForm } from '../../hooks/forms';
 
@@ -36,7 +36,7 @@ export function EntrySheet({ entry, siblings, onDelete, onClose }: Props) {
     name: entry.name ?? '',
     requiredFor: (entry.kind === 'type' && entry.requiredFor) || null,
   });
-  const { errors, isSubmitting } = form.formState;
+  const { errors, isDirty, isSubmitting } = form.formState;
 
   const submit = submitter(form, async ({ name, requiredFor = null }) => {
     if (entry.kind === 'category') await saveCategory.mutateAsync({ id: entry.id, name });
@@ -49,7 +49,11 @@ export function EntrySheet({ entry, siblings, onDelete, onClose }: Props) {
     ...HOLDER_KINDS.map((value) => ({ value, label: t(`${value}.plural`) })),
   ];
   return (
-    <Sheet title={t(`catalogue.${entry.id ? 'edit' : 'add'}.${entry.kind}`)} onClose={onClose}>
+    <DraftSheet
+      unsaved={isDirty}
+      title={t(`catalogue.${entry.id ? 'edit' : 'add'}.${entry.kind}`)}
+      onClose={onClose}
+    >
       <FormText
         control={form.control}
         name="name"
@@ -78,6 +82,6 @@ export function EntrySheet({ entry, siblings, onDelete, onClose }: Props) {
       {onDelete && (
         <Button writes variant="danger" icon="trash-alt" label={t('common:delete')} onPress={onDelete} />
       )}
-    </Sheet>
+    </DraftSheet>
   );
 }
