@@ -47,7 +47,7 @@ test('one policy covers every vehicle that matches a search, and one added on th
 }) => {
   for (const plate of ['AB12 CDE', 'AB13 CDE', 'AB14 CDE', 'ZZ99 ZZZ']) await addVehicle(org, plate);
   await page.goto('/documents');
-  await page.getByRole('button', { name: /^Add/ }).first().click();
+  await button(page, 'Add document').click();
   await field(page, 'Title').fill('Fleet policy');
   await field(page, 'Expiry date').fill(org.inDays(200));
   await page.getByRole('button', { name: /^Vehicles/ }).click();

@@ -80,7 +80,6 @@ export function HolderChooser({ kind, value, firstView, onChange, onClose }: Pro
             <Button
               grow
               variant="outline"
-              icon="check-double"
               label={t(search ? 'picker.selectMatching' : 'picker.selectAll')}
               busy={matching.isPending}
               onPress={selectMatching}

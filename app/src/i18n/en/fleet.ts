@@ -101,7 +101,7 @@ export const fleet = {
     download: 'Download paperwork',
     title: 'Paperwork',
     withHistory: 'Include history',
-    hint: 'One ZIP of every file, with an Excel index',
+    hint: 'Adds earlier versions to the ZIP',
     fileName: '{{name}} paperwork {{date}}.zip',
   },
   archive: {
