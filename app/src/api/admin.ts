@@ -2,7 +2,6 @@ import type { LogQuery } from '@fleet/core/contract/deliveries';
 import { deviceRoutes, LONGEST_WAIT_SECONDS } from '@fleet/core/contract/devices';
 import { MAX_PAGE_SIZE } from '@fleet/core/contract/fields';
 import { loginLogRoute } from '@fleet/core/contract/logins';
-import { organisationRoutes } from '@fleet/core/contract/organisation';
 import { roleRoutes } from '@fleet/core/contract/roles';
 import type { InputOf, QueryOf } from '@fleet/core/contract/route';
 import { userRoutes } from '@fleet/core/contract/users';
@@ -38,6 +37,3 @@ export const deviceCalls = {
 
 export const readLoginLog = (query: Partial<LogQuery>, signal: AbortSignal) =>
   callApi(loginLogRoute, { query, signal });
-
-export const saveBrand = (body: { primaryColor: string; accentColor: string }) =>
-  callApi(organisationRoutes.update, { body });

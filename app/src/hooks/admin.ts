@@ -1,6 +1,6 @@
 import type { Device } from '@fleet/core/contract/devices';
 import { useMutation } from '@tanstack/react-query';
-import { deviceCalls, readLoginLog, roleCalls, saveBrand, userCalls } from '../api/admin';
+import { deviceCalls, readLoginLog, roleCalls, userCalls } from '../api/admin';
 import { queryCache } from '../api/query-cache';
 import type { LogDays } from './deliveries';
 import { reportFailure, usePagedQuery, useWrite } from './requests';
@@ -41,5 +41,3 @@ export const useLoginEntries = (days: LogDays) =>
     (cursor, signal) => readLoginLog({ ...days, cursor }, signal),
     LIVE,
   );
-
-export const useSaveBrand = () => useWrite(saveBrand);

@@ -7,8 +7,8 @@ import { Glyph } from '../../components/Glyph';
 import { Card, Row } from '../../components/Layout';
 import { Page } from '../../components/Page';
 import { Text } from '../../components/Text';
-import { useSaveBrand } from '../../hooks/admin';
 import { submitter, useCheckedForm, useDiscardGuard } from '../../hooks/forms';
+import { useSaveOrganisation } from '../../hooks/organisation';
 import { useOrganisation } from '../../hooks/session';
 import { showToast } from '../../store/notices';
 import { usePalette } from '../../theme';
@@ -48,7 +48,7 @@ export function BrandColours() {
   const saved = { primaryColor, accentColor };
   const form = useCheckedForm(brandFields, saved);
   const { control } = form;
-  const save = useSaveBrand();
+  const save = useSaveOrganisation();
   useDiscardGuard(form.formState.isDirty);
   const submit = submitter(form, async (brand) => {
     await save.mutateAsync(brand);

@@ -1,13 +1,10 @@
 import * as Notifications from 'expo-notifications';
 import escape from 'lodash/escape';
-import { NativeModules, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import type { PushGateway } from './gateway';
+import { loadNotifee } from './notifee';
 
 const CHANNEL_ID = 'approvals';
-
-// Importing notifee is fatal where its native half is absent, as in Expo Go. expo-notifications displays there.
-const loadNotifee = async () =>
-  NativeModules.NotifeeApiModule ? import('@notifee/react-native') : undefined;
 
 export function devicePushGateway(channelName: string): PushGateway {
   const notifee = loadNotifee();
@@ -37,7 +34,11 @@ export function devicePushGateway(channelName: string): PushGateway {
       if (display) {
         // Android reads a notification's text as HTML, and the body holds names that users chose.
         const text = Platform.OS === 'android' ? escape(body) : body;
-        const android = { channelId: CHANNEL_ID, pressAction: { id: 'default' } };
+        const android = {
+          channelId: CHANNEL_ID,
+          smallIcon: 'notification_icon',
+          pressAction: { id: 'default' },
+        };
         await display.displayNotification({ title, body: text, android });
       } else {
         const trigger = Platform.OS === 'android' ? { channelId: CHANNEL_ID } : null;

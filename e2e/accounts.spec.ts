@@ -1,0 +1,235 @@
+import { expect, shoot, test } from './support/fixtures';
+
+const NEW_PASSWORD = 'a brand new password';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const field = (scope, name) => scope.getByLabel(name, { exact: true }).filter({ visible: true });
+const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+const expectDashboard = (page) => expect(tab(page, 'Dashboard')).toHaveAttribute('aria-selected', 'true');
+
+async function signIn(page, { email, password }) {
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+async function askForApproval(otherDevice, { email, password }) {
+  const newcomer = await otherDevice();
+  await newcomer.clock.install();
+  await newcomer.goto('/');
+  await signIn(newcomer, { email: ` ${email.toUpperCase()} `, password });
+  await expect(newcomer.getByText('Waiting for approval')).toBeVisible();
+  return newcomer;
+}
+
+/** Without its host: to a browser, another name for the same server makes a new device. */
+async function emailedLink(server, path) {
+  const find = async () =>
+    (await server.messages()).map(({ text }) => new RegExp(`/${path}[?#]\\S+`).exec(text)?.[0]).find(Boolean);
+  await expect.poll(find).toBeTruthy();
+  return find();
+}
+
+test('Acceptance check 7: a Viewer has no Edit or Delete, and the API refuses an edit', async ({
+  page,
+  org,
+  server,
+  otherDevice,
+}) => {
+  const { id } = await org.addDocument();
+  const viewer = await org.join('Viewer');
+  const theirs = await otherDevice(viewer);
+  for (const [device, count] of [
+    [page, 1],
+    [theirs, 0],
+  ]) {
+    await device.goto(`/documents/${id}`);
+    await expect(device.getByText('Permit').filter({ visible: true }).first()).toBeVisible();
+    await expect(button(device, 'Edit')).toHaveCount(count);
+    await expect(button(device, 'Delete')).toHaveCount(count);
+  }
+  const edit = await theirs.request.patch(`${server.url}/api/documents/${id}`, {
+    headers: { authorization: `Bearer ${viewer.session.token}` },
+    data: { title: 'Changed' },
+  });
+  expect(edit.status()).toBe(403);
+});
+
+test('Acceptance check 8: a new device waits, the admin gets a push, and approval opens the Dashboard', async ({
+  page,
+  org,
+  otherDevice,
+}) => {
+  const viewer = await org.join('Viewer');
+  await page.goto('/');
+  const newcomer = await askForApproval(otherDevice, viewer.credentials);
+  await shoot(newcomer, 'waiting');
+  await expect(page.getByText(/Ivy Invitee/)).toBeVisible();
+  await shoot(page, 'push');
+  await button(page, 'Review').click();
+  await expect(page).toHaveURL(/admin\/devices/);
+  await shoot(page, 'devices');
+  await button(page, 'Approve').click();
+  await expect(page.getByText('No device is waiting')).toBeVisible();
+  await newcomer.clock.fastForward(5000);
+  await expectDashboard(newcomer);
+
+  await page.goto('/admin/logins');
+  await expect(page.getByTestId('login-entry').first()).toContainText(/Ivy Invitee.*Success/);
+});
+
+test('a rejected device returns to Sign-in with a message', async ({ page, org, otherDevice }) => {
+  const newcomer = await askForApproval(otherDevice, org.credentials);
+  await page.goto('/admin/devices');
+  await button(page, 'Reject').click();
+  await expect(page.getByText('No device is waiting')).toBeVisible();
+  await newcomer.clock.fastForward(5000);
+  await expect(newcomer.getByText('An admin has rejected this device')).toBeVisible();
+  await expect(button(newcomer, 'Sign in')).toBeVisible();
+  await shoot(newcomer, 'rejected');
+});
+
+test('a device that nobody answers returns to Sign-in after 10 minutes', async ({ org, otherDevice }) => {
+  const newcomer = await askForApproval(otherDevice, org.credentials);
+  await newcomer.clock.fastForward('10:00');
+  await expect(newcomer.getByText('No admin answered within 10 minutes')).toBeVisible();
+});
+
+test('Acceptance check 9: demoting the sole admin is refused with an explanation', async ({ page, org }) => {
+  await page.goto('/admin/users');
+  await page.getByText(org.credentials.email).click();
+  await page.getByRole('dialog').getByText('Viewer').click();
+  await button(page, 'Change role').click();
+  await expect(page.getByText(/This would remove the last admin/)).toBeVisible();
+  await shoot(page, 'last-admin');
+  await page.reload();
+  await expect(page.getByRole('button', { name: org.credentials.email })).toContainText('Admin');
+});
+
+test('Acceptance check 12: the primary colour reaches tab bars and buttons on every device', async ({
+  page,
+  org,
+  otherDevice,
+}) => {
+  const second = await otherDevice(await org.join('Admin'));
+  await second.goto('/');
+  await expectDashboard(second);
+  await page.goto('/admin/theme');
+  await field(page, 'Primary colour').fill('#FFEE00');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /^Use #/ })).toBeVisible();
+  await expect(page.getByText('Theme saved')).toBeHidden();
+  await shoot(page, 'theme');
+  await field(page, 'Primary colour').fill('#1E5AA8');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Theme saved')).toBeVisible();
+
+  const fills = (control) =>
+    control.evaluate((root) =>
+      [root, ...root.querySelectorAll('*')].map((part) => getComputedStyle(part).backgroundColor),
+    );
+  for (const device of [page, second]) {
+    await device.goto('/documents');
+    for (const control of [tab(device, 'Documents'), button(device, 'Add document').first()]) {
+      await expect.poll(() => fills(control)).toContain('rgb(30, 90, 168)');
+    }
+  }
+});
+
+test("an invitation to a role of one's own is accepted once, and hides what the role lacks", async ({
+  page,
+  org,
+  server,
+  otherDevice,
+}) => {
+  const { id } = await org.addDocument();
+  await page.goto('/admin/roles');
+  await button(page, 'Add a role').click();
+  await field(page, 'Role name').fill('Clerk');
+  await shoot(page, 'role-sheet');
+  await button(page, 'Save').click();
+  const mayEdit = page.getByRole('checkbox', { name: 'Clerk: Edit documents' });
+  await mayEdit.click();
+  await expect(mayEdit).toBeChecked();
+  await expect(mayEdit).toBeEnabled();
+
+  await page.goto('/admin/users');
+  await button(page, 'Invite a user').click();
+  await field(page, 'Name').fill('Cleo Clerk');
+  await field(page, 'Email').fill('cleo@example.com');
+  await page.getByRole('button', { name: /^Role/ }).click();
+  await page.getByRole('dialog').getByText('Clerk').click();
+  await button(page, 'Send invitation').click();
+  const link = await emailedLink(server, 'invitation');
+  expect(await field(page, 'Invitation link').inputValue()).toContain(link);
+  await shoot(page, 'invited');
+  await button(page, 'Done').click();
+  await expect(page.getByRole('button', { name: 'Cleo Clerk' })).toContainText('Invited');
+
+  const clerk = await otherDevice();
+  await clerk.goto(link);
+  await field(clerk, 'New password').fill(NEW_PASSWORD);
+  await shoot(clerk, 'invitation');
+  await button(clerk, 'Accept invitation').click();
+  await expectDashboard(clerk);
+  await expect(tab(clerk, 'Admin')).toHaveCount(0);
+  await expect(tab(clerk, 'Reminders')).toHaveCount(0);
+  await clerk.goto(`/documents/${id}`);
+  await expect(button(clerk, 'Edit')).toBeVisible();
+  await expect(button(clerk, 'Delete')).toHaveCount(0);
+
+  await clerk.goto(link);
+  await button(clerk, 'Sign out').click();
+  await expect(clerk.getByText('This link has expired or was already used')).toBeVisible();
+});
+
+test('a forgotten password is replaced through an emailed link', async ({ page, org, server }) => {
+  const { email } = org.credentials;
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await button(page, 'Forgot your password?').click();
+  await expect(page.getByText('Reset your password')).toBeVisible();
+  await field(page, 'Email').last().fill(email);
+  await button(page, 'Email me a link').click();
+  await page.goto(await emailedLink(server, 'reset-password'));
+  await field(page, 'New password').fill('too short');
+  await button(page, 'Save password').click();
+  await expect(page.getByRole('alert')).toContainText('10 characters');
+  await field(page, 'New password').fill(NEW_PASSWORD);
+  await button(page, 'Save password').click();
+  await expect(page.getByText('Your password is changed')).toBeVisible();
+  await signIn(page, { email, password: NEW_PASSWORD });
+  await expectDashboard(page);
+});
+
+test("Settings keeps the appearance, changes the password and deletes a user's data", async ({
+  page,
+  org,
+  otherDevice,
+}) => {
+  const { credentials, session } = await org.join('Viewer');
+  const own = await otherDevice({ credentials, session });
+  await own.goto('/settings');
+  await tab(own, 'Light').click();
+  await own.reload();
+  await expect(tab(own, 'Light')).toHaveAttribute('aria-selected', 'true');
+
+  await button(own, 'Change password').click();
+  await field(own, 'Current password').fill(credentials.password);
+  await field(own, 'New password').fill(NEW_PASSWORD);
+  await field(own, 'New password').press('Enter');
+  await expect(own.getByText('Password changed')).toBeVisible();
+
+  await button(own, 'Delete my data').click();
+  await field(own, 'Password').fill(credentials.password);
+  await button(own, 'Delete for good').click();
+  await expect(own.getByRole('dialog').getByRole('alert')).toContainText(/password/i);
+  await shoot(own, 'erase');
+  await field(own, 'Password').fill(NEW_PASSWORD);
+  await button(own, 'Delete for good').click();
+  await expect(own.getByText('Your data has been deleted')).toBeVisible();
+
+  await page.goto('/admin/users');
+  await expect(page.getByText(org.credentials.email)).toBeVisible();
+  await expect(page.getByText(credentials.email)).toHaveCount(0);
+});
