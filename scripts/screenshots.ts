@@ -19,7 +19,14 @@ for (const [screen, appearance] of SHOTS) {
   const picture = await onPhonePage(
     { url: server.url, session, appearance, deviceScaleFactor: 1.5 },
     async (page) => {
-      await page.goto(screens[screen], { waitUntil: 'networkidle' });
+      await page.goto(screens[screen]);
+      await page
+        .getByText(/ days? (left|ago)/)
+        .filter({ visible: true })
+        .first()
+        .waitFor();
+      // For thumbnails and the backdrop.
+      await page.waitForTimeout(2500);
       return page.screenshot();
     },
   );
