@@ -86,15 +86,17 @@ test("the next user of a device sees none of the last one's rows offline", async
   expect(await stored(page)).not.toContain('Private permit');
 });
 
-test('an edit form that is reloaded starts from the latest document, not the saved copy', async ({
-  page,
-  org,
-}) => {
-  const { id } = await org.addDocument({ number: 'OLD-1' });
-  await page.goto(`/documents/edit/${id}`);
-  const number = page.getByRole('textbox', { name: /number/i });
-  await expect(number).toHaveValue('OLD-1');
-  await org.api.call(documentRoutes.update, { params: { id }, body: { number: 'NEW-2' } });
-  await page.reload();
-  await expect(number).toHaveValue('NEW-2');
-});
+for (const form of ['edit', 'renew']) {
+  test(`a reloaded ${form} form starts from the latest document, not the saved copy`, async ({
+    page,
+    org,
+  }) => {
+    const { id } = await org.addDocument({ number: 'OLD-1' });
+    await page.goto(`/documents/${form}/${id}`);
+    const number = page.getByRole('textbox', { name: /number/i });
+    await expect(number).toHaveValue('OLD-1');
+    await org.api.call(documentRoutes.update, { params: { id }, body: { number: 'NEW-2' } });
+    await page.reload();
+    await expect(number).toHaveValue('NEW-2');
+  });
+}

@@ -3,7 +3,7 @@ import type { DocumentDetail } from '@fleet/core/contract/documents';
 import { remindersForRenewal } from '@fleet/core/reminders';
 import { proposeRenewal } from '@fleet/core/renewal';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ExpiryBadge } from '../../components/ExpiryBadge';
@@ -30,12 +30,16 @@ function Fields({ old }: { old: DocumentDetail }) {
   const navigation = useNavigation();
   const { today } = useStatusWindow();
   const [carryReminders, setCarryReminders] = useState(true);
+  const start = useMemo(
+    () => ({ ...draftOf(old), issueDate: '', expiryDate: '', ...proposeRenewal(old, today) }),
+    [old, today],
+  );
   const editor = useDocumentEditor({
     schema: draftFields.refine(({ expiryDate }) => expiryDate > old.expiryDate, {
       path: ['expiryDate'],
       error: t('renewal.tooEarly', { date: spellDate(old.expiryDate) }),
     }),
-    start: { ...draftOf(old), issueDate: '', expiryDate: '', ...proposeRenewal(old, today) },
+    start,
     create: renewDocument(old.id, carryReminders),
     withRest: ({ issueDate, expiryDate, number, notes }, made) => ({
       ...made,
@@ -45,7 +49,15 @@ function Fields({ old }: { old: DocumentDetail }) {
       notes,
     }),
   });
-  const { control, formState } = editor.form;
+  const { control, formState, reset } = editor.form;
+  const untouched = !formState.isDirty && !formState.isSubmitting && !formState.isSubmitted;
+  // The form may have opened on a cached copy. Until it is touched, it follows the server.
+  const shown = useRef(start);
+  useEffect(() => {
+    if (!untouched || shown.current === start) return;
+    shown.current = start;
+    reset(start);
+  }, [start, untouched, reset]);
   const { expiryDate } = useTypedDates(editor);
   const reminders = useDocumentReminders(old.id).data ?? [];
   const present = usePresent();
