@@ -53,6 +53,7 @@ export function InputBox({ icon, invalid, trailing, style, onFocus, onBlur, ...i
       <TextInput
         placeholderTextColor={muted}
         keyboardAppearance={scheme}
+        aria-invalid={invalid}
         {...input}
         onFocus={(event) => {
           setFocused(true);

@@ -7,6 +7,7 @@ import {
   type FieldValues,
   type Path,
   useForm,
+  type UseFormProps,
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,8 @@ import { failureDetails, failureMessage } from '../utils/failure';
 export const useCheckedForm = <Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   defaultValues: DefaultValues<Input>,
-) => useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+  options?: Pick<UseFormProps<Input>, 'values' | 'resetOptions'>,
+) => useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues, ...options });
 
 /** Validates, then saves. A refusal shows beside its field or, with none, as `errors.root`. What was typed stays. */
 export function submitter<Input extends FieldValues, Output>(

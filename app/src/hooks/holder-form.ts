@@ -14,7 +14,11 @@ interface Options {
 }
 
 export function useHolderForm({ kind, id, draft, onSaved }: Options) {
-  const form = useCheckedForm(draftSchemaOf(kind), draft);
+  // The form may open on a cached copy. Fields that nobody has typed in follow the fresh one.
+  const form = useCheckedForm(draftSchemaOf(kind), draft, {
+    values: draft,
+    resetOptions: { keepDirtyValues: true },
+  });
   const save = useSaveHolder(kind, id);
   const plate = useWatch({ control: form.control, name: 'plate' });
   const changed = Object.keys(form.formState.dirtyFields);
