@@ -7,7 +7,7 @@ const rowsOf = (page) => page.getByTestId('document-row').filter({ visible: true
 const chip = (page, name) => page.getByRole('checkbox', { name, exact: true });
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
-test('acceptance check 11: a category and Expired together show only the matching rows', async ({
+test('Acceptance check 11: a category and Expired together show only the matching rows', async ({
   page,
   org,
 }) => {

@@ -23,7 +23,7 @@ async function fillForm(page) {
   await field(page, 'Expiry date').fill('1 Mar 2099');
 }
 
-test('acceptance check 2: a 30 MB PDF is rejected with a size message, and Save still works', async ({
+test('Acceptance check 2: a 30 MB PDF is rejected with a size message, and Save still works', async ({
   page,
 }) => {
   await fillForm(page);

@@ -20,7 +20,7 @@ async function remind(org, recipients) {
   return org.api.call(reminderRoutes.create, { body: { documentId, sendAt: SEND_AT, recipients } });
 }
 
-test('check 4: a reminder to an email and a phone is sent, with two deliveries', async ({
+test('Acceptance check 4: a reminder to an email and a phone is sent, with two deliveries', async ({
   page,
   org,
   server,
@@ -57,7 +57,10 @@ test('check 4: a reminder to an email and a phone is sent, with two deliveries',
   ]);
 });
 
-test('check 5: a time five minutes ago is blocked until it is put right', async ({ page, org }) => {
+test('Acceptance check 5: a time five minutes ago is blocked until it is put right', async ({
+  page,
+  org,
+}) => {
   const { id } = await org.addDocument({ title: TITLE });
   await page.goto(`/documents/${id}`);
   await button(page, 'Add reminder').click();
@@ -80,7 +83,7 @@ test('check 5: a time five minutes ago is blocked until it is put right', async 
   await shoot(page, 'reminder-on-document');
 });
 
-test('check 6: a rejected email fails after three retries, shows in the log, and can be retried', async ({
+test('Acceptance check 6: a rejected email fails after three retries, shows in the log, and can be retried', async ({
   page,
   org,
   server,
