@@ -1,7 +1,7 @@
 export const documents = {
   typed: {
     pick: 'Pick: {{label}}',
-    dateExample: 'Such as 25 Mar 2027',
+    dateExample: 'D Mon Year',
     timeExample: '09:00',
     ambiguous: 'This could be {{one}} or {{other}}. Type the month as a word',
     impossible: 'The calendar has no such date',
