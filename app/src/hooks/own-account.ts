@@ -62,7 +62,9 @@ export function useLocationConsent() {
 
 /** Prompts once by itself. Unavailable biometrics, or three failures, lead to the password. */
 export function useUnlock() {
-  const [failures, setFailures] = useState(0);
+  // Not state: an attempt that follows another before a render must still be counted.
+  const failures = useRef(0);
+  const [hasFailed, setHasFailed] = useState(false);
 
   function fallBack(message?: string): Promise<void> {
     const email = heldSession()?.user.email ?? '';
@@ -74,12 +76,12 @@ export function useUnlock() {
     async mutationFn() {
       const outcome = await promptForBiometrics().catch(() => 'unavailable' as const);
       if (outcome === 'passed') unlockSession();
-      else if (outcome === 'failed' && failures + 1 < MAX_FAILURES) setFailures(failures + 1);
+      else if (outcome === 'failed' && ++failures.current < MAX_FAILURES) setHasFailed(true);
       else if (outcome !== 'dismissed') await fallBack(i18next.t('accounts:signIn.biometricsFailed'));
     },
   });
   const firstAttempt = useRef(attempt.mutate);
   useEffect(() => firstAttempt.current(), []);
 
-  return { attempt, hasFailed: failures > 0, choosePassword: () => fallBack() };
+  return { attempt, hasFailed, choosePassword: () => fallBack() };
 }

@@ -1,5 +1,5 @@
 import { DEFAULT_BRAND } from '@fleet/core/contrast';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { authenticateAsync, isEnrolledAsync } from 'expo-local-authentication';
 import { App } from '../../../App';
 import { answerCalls } from '../../../test/render';
@@ -47,8 +47,15 @@ async function restart(answer) {
   return requests;
 }
 
-const tryAgain = async () =>
-  fireEvent.press(await screen.findByRole('button', { name: 'Unlock', busy: false }, PATIENT));
+/** Presses until a prompt comes: the button ignores a press while it is still busy with the last. */
+async function tryAgain() {
+  const prompts = authenticateAsync.mock.calls.length;
+  while (authenticateAsync.mock.calls.length === prompts) {
+    const button = await screen.findByRole('button', { name: 'Unlock', busy: false }, PATIENT);
+    fireEvent.press(button);
+    await act(() => new Promise((resolve) => setTimeout(resolve, 300)));
+  }
+}
 
 test('nothing shows or is fetched before the unlock', async () => {
   const requests = await restart(NOT_RECOGNISED);
